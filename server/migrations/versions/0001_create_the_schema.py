@@ -1,0 +1,206 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "pending_file_deletions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_file_deletions")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("onboarding_done", sa.Boolean(), nullable=False),
+        sa.Column("reminder_time", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "reminder_time ~ '^([01][0-9]|2[0-3]):[0-5][0-9]$'", name=op.f("ck_users_reminder_time")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "baseline_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_baseline_photos_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_baseline_photos")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_baseline_photos_user_id")),
+    )
+    op.create_table(
+        "consents",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ai_portrait_granted", sa.Boolean(), nullable=False),
+        sa.Column("granted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "NOT ai_portrait_granted OR granted_at IS NOT NULL",
+            name=op.f("ck_consents_grant_is_dated"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_consents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_consents")),
+    )
+    op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("plan", sa.Enum("monthly", "annual", "lifetime", name="plan"), nullable=True),
+        sa.Column("store", sa.Enum("app_store", "play_store", name="store"), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("free_reveals_used", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "COALESCE(plan IN ('monthly', 'annual'), false) = (expires_at IS NOT NULL)",
+            name=op.f("ck_entitlements_only_subscriptions_expire"),
+        ),
+        sa.CheckConstraint(
+            "free_reveals_used BETWEEN 0 AND 2", name=op.f("ck_entitlements_reveals")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+    )
+    op.create_table(
+        "habit_targets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sleep_hours", sa.Double(), nullable=False),
+        sa.Column("exercise_min", sa.Integer(), nullable=False),
+        sa.Column("water_ml", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "exercise_min BETWEEN 1 AND 600", name=op.f("ck_habit_targets_exercise")
+        ),
+        sa.CheckConstraint(
+            "sleep_hours > 0 AND sleep_hours <= 16", name=op.f("ck_habit_targets_sleep")
+        ),
+        sa.CheckConstraint("water_ml BETWEEN 1 AND 6000", name=op.f("ck_habit_targets_water")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_habit_targets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_habit_targets")),
+    )
+    op.create_table(
+        "weeks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", "rendering", "ready", "failed", "skipped", name="weekstatus"),
+            nullable=False,
+        ),
+        sa.Column(
+            "skip_reason", sa.Enum("no_consent", "no_photo", name="skipreason"), nullable=True
+        ),
+        sa.Column("figures", postgresql.JSONB(), nullable=True),
+        sa.Column("logged_count", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Double(), nullable=False),
+        sa.Column(
+            "drift", sa.Enum("toward_best", "steady", "toward_worst", name="drift"), nullable=True
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("is_free_reveal", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'open') = (figures IS NULL)", name=op.f("ck_weeks_frozen_once_closed")
+        ),
+        sa.CheckConstraint(
+            "(status = 'skipped') = (skip_reason IS NOT NULL)", name=op.f("ck_weeks_skip_reason")
+        ),
+        sa.CheckConstraint(
+            "status = 'ready' OR NOT is_free_reveal", name=op.f("ck_weeks_free_reveal_is_ready")
+        ),
+        sa.CheckConstraint(
+            "EXTRACT(ISODOW FROM start_date) = 1", name=op.f("ck_weeks_starts_on_monday")
+        ),
+        sa.CheckConstraint("logged_count BETWEEN 0 AND 21", name=op.f("ck_weeks_logged_count")),
+        sa.CheckConstraint("revision BETWEEN 0 AND 2", name=op.f("ck_weeks_revision")),
+        sa.CheckConstraint("score BETWEEN -1 AND 1", name=op.f("ck_weeks_score")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_weeks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_weeks")),
+        sa.UniqueConstraint("user_id", "start_date", name=op.f("uq_weeks_user_id_start_date")),
+    )
+    op.create_index(
+        "ix_weeks_due",
+        "weeks",
+        ["ends_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "uq_weeks_open_per_user",
+        "weeks",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
+        sa.Column("is_sandbox", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_devices_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_devices")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_devices_auth_session_id")),
+    )
+    op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
+    op.drop_table("devices")
+    op.drop_index(
+        "uq_weeks_open_per_user", table_name="weeks", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index("ix_weeks_due", table_name="weeks", postgresql_where=sa.text("status = 'open'"))
+    op.drop_table("weeks")
+    op.drop_table("habit_targets")
+    op.drop_table("entitlements")
+    op.drop_table("consents")
+    op.drop_table("baseline_photos")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")
+    op.drop_table("pending_file_deletions")
+    op.execute("DROP TYPE deviceplatform, drift, plan, skipreason, store, weekstatus")

@@ -1,0 +1,44 @@
+"""Every error response has the shape of `ErrorBody`."""
+
+from http import HTTPStatus
+
+from apiflask import HTTPError
+from flask import Response, jsonify
+
+from morrow.api.schemas import ErrorBody
+
+
+class ApiError(HTTPError):
+    """An error with a machine-readable `code`; `fields` maps a field name to its problem."""
+
+    def __init__(
+        self, status_code: int, code: str, message: str, fields: dict[str, str] | None = None
+    ) -> None:
+        super().__init__(status_code, message)
+        self.code = code
+        self.fields = fields
+
+
+class NotFoundError(ApiError):
+    """The resource does not exist or belongs to another user."""
+
+    def __init__(self, resource_name: str) -> None:
+        super().__init__(HTTPStatus.NOT_FOUND, "not_found", f"{resource_name} not found.")
+
+
+class InvalidFieldsError(ApiError):
+    def __init__(self, fields: dict[str, str]) -> None:
+        message = f"Invalid fields: {', '.join(fields)}."
+        super().__init__(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_fields", message, fields)
+
+
+def build_error_response(error: HTTPError) -> Response:
+    status = HTTPStatus(error.status_code)
+    body = ErrorBody(code=status.name.lower(), message=error.message or status.phrase)
+    if isinstance(error, ApiError):
+        body.code = error.code
+        body.fields = error.fields
+    response = jsonify(body.model_dump(exclude_none=True))
+    response.status_code = status
+    response.headers.extend(error.headers)
+    return response

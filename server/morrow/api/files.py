@@ -1,0 +1,3 @@
+from apiflask import FileSchema
+
+FILE_SCHEMA = FileSchema(type="string", format="binary")

@@ -1,0 +1,28 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from morrow.columns import UserForeignKey
+from morrow.database import Base
+
+
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class Device(Base):
+    """A push token. It belongs to a session, so signing out unregisters it."""
+
+    __tablename__ = "devices"
+
+    token: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UserForeignKey] = mapped_column(index=True)
+    auth_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("auth_sessions.id", ondelete="CASCADE"), unique=True
+    )
+    platform: Mapped[DevicePlatform]
+    # The token was issued by APNs' development environment.
+    is_sandbox: Mapped[bool]

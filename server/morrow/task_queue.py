@@ -1,0 +1,39 @@
+"""Celery's configuration and periodic schedule."""
+
+from datetime import timedelta
+
+from celery import Celery, Task
+from flask import Flask
+
+from morrow.settings import Settings
+
+TASK_MODULES = [
+    "morrow.media.tasks",
+]
+
+PERIODIC_TASK_INTERVALS = {
+    "morrow.media.tasks.delete_pending_files": timedelta(minutes=1),
+}
+
+
+def create_celery_app(app: Flask, settings: Settings) -> Celery:
+    class AppContextTask(Task):  # type: ignore[type-arg]  # Task is generic in its stubs only.
+        def __call__(self, *args: object, **kwargs: object) -> object:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery_app: Celery = Celery("morrow", task_cls=AppContextTask, include=TASK_MODULES)
+    celery_app.conf.update(
+        broker_url=settings.redis_url,
+        task_ignore_result=True,
+        # Strict priorities need both: a worker must not reserve a task before it can run it.
+        task_acks_late=True,
+        worker_prefetch_multiplier=1,
+        beat_schedule={
+            name: {"task": name, "schedule": interval}
+            for name, interval in PERIODIC_TASK_INTERVALS.items()
+        },
+    )
+    celery_app.set_default()
+    celery_app.loader.import_default_modules()
+    return celery_app

@@ -1,0 +1,27 @@
+from datetime import datetime
+
+from morrow.billing.models import Entitlement
+from morrow.database import db
+from morrow.users.models import Consent, HabitTargets, User
+from morrow.weeks.calendar import compute_ends_at, compute_first_start_date
+from morrow.weeks.models import Week
+
+
+def create_user(email: str, timezone: str, now: datetime) -> User:
+    """Create an account with default targets, no consent and its first open week."""
+    user = User(
+        email=email,
+        timezone=timezone,
+        created_at=now,
+        consent=Consent(),
+        targets=HabitTargets(),
+        entitlement=Entitlement(),
+    )
+    db.session.add(user)
+    db.session.flush()
+
+    start_date = compute_first_start_date(now, timezone)
+    ends_at = compute_ends_at(start_date, timezone)
+    db.session.add(Week(user_id=user.id, start_date=start_date, ends_at=ends_at))
+    db.session.flush()
+    return user
