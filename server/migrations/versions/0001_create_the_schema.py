@@ -91,6 +91,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
     )
     op.create_table(
+        "habit_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("type", sa.Enum("sleep", "exercise", "water", name="habittype"), nullable=False),
+        sa.Column("value", sa.Double(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("is_late", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(type = 'sleep' AND value BETWEEN 0 AND 16) OR (type = 'exercise' AND value BETWEEN 0 AND 600) OR (type = 'water' AND value BETWEEN 0 AND 6000)",
+            name=op.f("ck_habit_logs_value_range"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_habit_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_habit_logs")),
+    )
+    op.create_index(
+        op.f("ix_habit_logs_user_id_date"), "habit_logs", ["user_id", "date"], unique=False
+    )
+    op.create_index(
+        "uq_habit_logs_sleep_per_day",
+        "habit_logs",
+        ["user_id", "date"],
+        unique=True,
+        postgresql_where=sa.text("type = 'sleep' AND NOT is_deleted"),
+    )
+    op.create_table(
         "habit_targets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("sleep_hours", sa.Double(), nullable=False),
@@ -196,6 +226,13 @@ def downgrade() -> None:
     op.drop_index("ix_weeks_due", table_name="weeks", postgresql_where=sa.text("status = 'open'"))
     op.drop_table("weeks")
     op.drop_table("habit_targets")
+    op.drop_index(
+        "uq_habit_logs_sleep_per_day",
+        table_name="habit_logs",
+        postgresql_where=sa.text("type = 'sleep' AND NOT is_deleted"),
+    )
+    op.drop_index(op.f("ix_habit_logs_user_id_date"), table_name="habit_logs")
+    op.drop_table("habit_logs")
     op.drop_table("entitlements")
     op.drop_table("consents")
     op.drop_table("baseline_photos")
@@ -203,4 +240,4 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("users")
     op.drop_table("pending_file_deletions")
-    op.execute("DROP TYPE deviceplatform, drift, plan, skipreason, store, weekstatus")
+    op.execute("DROP TYPE deviceplatform, drift, habittype, plan, skipreason, store, weekstatus")
