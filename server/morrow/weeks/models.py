@@ -75,3 +75,8 @@ class Week(Base):
 
     revision: Mapped[int] = mapped_column(default=0)
     is_free_reveal: Mapped[bool] = mapped_column(default=False)
+
+    def get_frozen_figures(self) -> WeekFigures:
+        if self.figures is None:
+            raise ValueError(f"week_id={self.id} is open and has no figures")
+        return self.figures
