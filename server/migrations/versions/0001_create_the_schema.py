@@ -139,6 +139,58 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_habit_targets")),
     )
     op.create_table(
+        "purchases",
+        sa.Column("store", sa.Enum("app_store", "play_store", name="store"), nullable=False),
+        sa.Column("store_key", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("plan", sa.Enum("monthly", "annual", "lifetime", name="plan"), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "active", "suspended", "expired", "revoked", name="purchasestatus"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.Column("is_sandbox", sa.Boolean(), nullable=False),
+        sa.Column("order_id", sa.Text(), nullable=True),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "plan <> 'lifetime' OR expires_at IS NULL",
+            name=op.f("ck_purchases_lifetime_never_expires"),
+        ),
+        sa.CheckConstraint(
+            "plan = 'lifetime' OR status <> 'active' OR expires_at IS NOT NULL",
+            name=op.f("ck_purchases_active_subscription_expires"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("store", "store_key", name=op.f("pk_purchases")),
+    )
+    op.create_index(
+        op.f("ix_purchases_next_check_at"), "purchases", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_purchases_order_id"), "purchases", ["order_id"], unique=False)
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
+        "unverified_receipts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("store", sa.Enum("app_store", "play_store", name="store"), nullable=False),
+        sa.Column("plan", sa.Enum("monthly", "annual", "lifetime", name="plan"), nullable=False),
+        sa.Column("receipt", sa.Text(), nullable=False),
+        sa.Column("is_restore", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_unverified_receipts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "store", "plan", name=op.f("pk_unverified_receipts")),
+    )
+    op.create_table(
         "weeks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -225,6 +277,11 @@ def downgrade() -> None:
     )
     op.drop_index("ix_weeks_due", table_name="weeks", postgresql_where=sa.text("status = 'open'"))
     op.drop_table("weeks")
+    op.drop_table("unverified_receipts")
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_order_id"), table_name="purchases")
+    op.drop_index(op.f("ix_purchases_next_check_at"), table_name="purchases")
+    op.drop_table("purchases")
     op.drop_table("habit_targets")
     op.drop_index(
         "uq_habit_logs_sleep_per_day",
@@ -240,4 +297,14 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("users")
     op.drop_table("pending_file_deletions")
-    op.execute("DROP TYPE deviceplatform, drift, habittype, plan, skipreason, store, weekstatus")
+    op.execute(
+        "DROP TYPE "
+        "deviceplatform, "
+        "drift, "
+        "habittype, "
+        "plan, "
+        "purchasestatus, "
+        "skipreason, "
+        "store, "
+        "weekstatus"
+    )
