@@ -2,6 +2,9 @@ from typing import Protocol
 
 from PIL.Image import Image
 
+# Detectors scale the photo to this width, for which their thresholds are chosen.
+DETECTION_SIDE_PX = 320
+
 
 class FaceDetector(Protocol):
     def contains_face(self, image: Image) -> bool:
