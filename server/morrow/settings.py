@@ -29,7 +29,10 @@ class Settings(EnvironmentSettings):
     # Redis pub/sub ignores the database index, so each environment needs its own channel.
     socket_channel: str = "morrow"
     render_backoff_seconds: float = Field(default=30, gt=0)
+    # A model call that lasts longer counts as a lost worker, so it must exceed the model timeout.
+    render_lease_seconds: float = Field(default=600, gt=0)
 
     request_rate_limit: str = "600/minute"
+    render_request_rate_limit: str = "60/day"
     sign_in_email_rate_limit: str = "5/hour"
     sign_in_address_rate_limit: str = "30/hour"

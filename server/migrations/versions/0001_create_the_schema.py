@@ -16,10 +16,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_file_deletions")),
     )
     op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("attempt_count BETWEEN 0 AND 5", name=op.f("ck_sign_in_codes_attempts")),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_signed_in_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("onboarding_done", sa.Boolean(), nullable=False),
         sa.Column("reminder_time", sa.Text(), nullable=True),
@@ -267,9 +277,151 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_session_id", name=op.f("uq_devices_auth_session_id")),
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "render_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("week_id", sa.Uuid(), nullable=False),
+        sa.Column("horizon", sa.SmallInteger(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("revised_figures", postgresql.JSONB(), nullable=True),
+        sa.Column(
+            "status", sa.Enum("queued", "running", "failed", name="jobstatus"), nullable=False
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pending_storage_key", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'running') = (lease_expires_at IS NOT NULL)",
+            name=op.f("ck_render_jobs_lease"),
+        ),
+        sa.CheckConstraint(
+            "status != 'queued' OR attempt_count < 4", name=op.f("ck_render_jobs_attempt_remains")
+        ),
+        sa.CheckConstraint(
+            "attempt_count BETWEEN 0 AND 4", name=op.f("ck_render_jobs_attempt_count")
+        ),
+        sa.CheckConstraint("horizon IN (1, 5, 10)", name=op.f("ck_render_jobs_horizon")),
+        sa.CheckConstraint(
+            "revised_figures IS NULL OR (horizon = 1 AND revision > 0)",
+            name=op.f("ck_render_jobs_revised_figures"),
+        ),
+        sa.CheckConstraint("revision BETWEEN 0 AND 2", name=op.f("ck_render_jobs_revision")),
+        sa.ForeignKeyConstraint(
+            ["week_id"], ["weeks.id"], name=op.f("fk_render_jobs_week_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_render_jobs")),
+        sa.UniqueConstraint("attempt_id", name=op.f("uq_render_jobs_attempt_id")),
+        sa.UniqueConstraint("week_id", "horizon", name=op.f("uq_render_jobs_week_id_horizon")),
+    )
+    op.create_index(
+        "ix_render_jobs_queued",
+        "render_jobs",
+        ["horizon", "run_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_table(
+        "pending_pushes",
+        sa.Column("device_token", sa.Text(), nullable=False),
+        sa.Column("week_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_token"],
+            ["devices.token"],
+            name=op.f("fk_pending_pushes_device_token"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["week_id"], ["weeks.id"], name=op.f("fk_pending_pushes_week_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("device_token", "week_id", name=op.f("pk_pending_pushes")),
+    )
+    op.create_table(
+        "portraits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("week_id", sa.Uuid(), nullable=False),
+        sa.Column("render_job_id", sa.Uuid(), nullable=True),
+        sa.Column("horizon", sa.SmallInteger(), nullable=False),
+        sa.Column(
+            "variant", sa.Enum("prediction", "worst", "best", name="variant"), nullable=False
+        ),
+        sa.Column("tier", sa.Enum("low", "mid", "high", "pro", name="tier"), nullable=False),
+        sa.Column("completeness", sa.Double(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("completeness BETWEEN 0 AND 1", name=op.f("ck_portraits_completeness")),
+        sa.CheckConstraint("horizon IN (1, 5, 10)", name=op.f("ck_portraits_horizon")),
+        sa.CheckConstraint("revision BETWEEN 0 AND 2", name=op.f("ck_portraits_revision")),
+        sa.ForeignKeyConstraint(
+            ["render_job_id"], ["render_jobs.id"], name=op.f("fk_portraits_render_job_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["week_id"], ["weeks.id"], name=op.f("fk_portraits_week_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_portraits")),
+        sa.UniqueConstraint(
+            "render_job_id", "variant", name=op.f("uq_portraits_render_job_id_variant")
+        ),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_portraits_storage_key")),
+    )
+    op.create_index(op.f("ix_portraits_week_id"), "portraits", ["week_id"], unique=False)
+    op.create_index(
+        "uq_portraits_published",
+        "portraits",
+        ["week_id", "horizon", "variant"],
+        unique=True,
+        postgresql_where=sa.text("render_job_id IS NULL"),
+    )
+    op.create_table(
+        "portrait_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("portrait_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum("offensive", "not_me", "distorted", "other", name="reportreason"),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["portrait_id"],
+            ["portraits.id"],
+            name=op.f("fk_portrait_reports_portrait_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_portrait_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_portrait_reports")),
+        sa.UniqueConstraint("portrait_id", name=op.f("uq_portrait_reports_portrait_id")),
+    )
+    op.create_index(
+        op.f("ix_portrait_reports_user_id"), "portrait_reports", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_portrait_reports_user_id"), table_name="portrait_reports")
+    op.drop_table("portrait_reports")
+    op.drop_index(
+        "uq_portraits_published",
+        table_name="portraits",
+        postgresql_where=sa.text("render_job_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_portraits_week_id"), table_name="portraits")
+    op.drop_table("portraits")
+    op.drop_table("pending_pushes")
+    op.drop_index(
+        "ix_render_jobs_queued",
+        table_name="render_jobs",
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.drop_table("render_jobs")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(
@@ -296,15 +448,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("sign_in_codes")
     op.drop_table("pending_file_deletions")
     op.execute(
         "DROP TYPE "
         "deviceplatform, "
         "drift, "
         "habittype, "
+        "jobstatus, "
         "plan, "
         "purchasestatus, "
+        "reportreason, "
         "skipreason, "
         "store, "
+        "tier, "
+        "variant, "
         "weekstatus"
     )

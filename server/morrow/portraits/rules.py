@@ -23,6 +23,19 @@ class Tier(StrEnum):
     PRO = "pro"
 
 
+class ImageSize(StrEnum):
+    FULL = "full"
+    THUMBNAIL = "thumbnail"
+
+
+class ReportReason(StrEnum):
+    OFFENSIVE = "offensive"
+    NOT_ME = "not_me"
+    DISTORTED = "distorted"
+    OTHER = "other"
+
+
+HORIZON_CONDITION = f"horizon IN ({', '.join(str(horizon) for horizon in Horizon)})"
 TIER_SIZES_PX = {Tier.LOW: 256, Tier.MID: 512, Tier.HIGH: 768, Tier.PRO: 1024}
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from morrow.api.schemas import ApiSchema
-from morrow.portraits.rules import Horizon, Tier, Variant
+from morrow.portraits.rules import Horizon, ImageSize, ReportReason, Tier, Variant
 
 
 class Portrait(ApiSchema):
@@ -56,20 +56,8 @@ class WeekPortraits(ApiSchema):
     remaining_revision_count: int
 
 
-class ImageSize(StrEnum):
-    FULL = "full"
-    THUMBNAIL = "thumbnail"
-
-
 class ImageQuery(ApiSchema):
     size: ImageSize = ImageSize.FULL
-
-
-class ReportReason(StrEnum):
-    OFFENSIVE = "offensive"
-    NOT_ME = "not_me"
-    DISTORTED = "distorted"
-    OTHER = "other"
 
 
 class PortraitReportInput(ApiSchema):
