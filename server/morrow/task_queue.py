@@ -8,11 +8,15 @@ from flask import Flask
 from morrow.settings import Settings
 
 TASK_MODULES = [
+    "morrow.auth.tasks",
     "morrow.media.tasks",
+    "morrow.push.tasks",
 ]
 
 PERIODIC_TASK_INTERVALS = {
+    "morrow.auth.tasks.purge_expired_credentials": timedelta(hours=1),
     "morrow.media.tasks.delete_pending_files": timedelta(minutes=1),
+    "morrow.push.tasks.send_due_pushes": timedelta(minutes=1),
 }
 
 

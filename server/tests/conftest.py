@@ -60,6 +60,8 @@ def settings(tmp_path_factory):
         operator_email="privacy@example.com",
         image_model_provider="Example Model Host",
         socket_channel=run_name,
+        # The counter lives as long as the app, which every test shares.
+        request_rate_limit="1000000/minute",
     )
 
 

@@ -4,6 +4,7 @@ from apiflask import HTTPTokenAuth
 
 from morrow.auth.models import AuthSession
 from morrow.auth.tokens import AccountDeletedError, InvalidTokenError, authenticate_token
+from morrow.database import db
 from morrow.users.locking import lock_user
 from morrow.users.models import User
 
@@ -27,3 +28,13 @@ def lock_current_user() -> User:
     if user is None:
         raise AccountDeletedError
     return user
+
+
+def lock_current_session() -> AuthSession:
+    """Take the user's lock, and return the session unless a sign-out has revoked it meanwhile."""
+    auth_session_id = get_current_session().id
+    lock_current_user()
+    auth_session = db.session.get(AuthSession, auth_session_id)
+    if auth_session is None:
+        raise InvalidTokenError
+    return auth_session

@@ -1,10 +1,11 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from morrow.columns import UserForeignKey
+from morrow.columns import UserForeignKey, WeekForeignKey
 from morrow.database import Base
 
 
@@ -26,3 +27,19 @@ class Device(Base):
     platform: Mapped[DevicePlatform]
     # The token was issued by APNs' development environment.
     is_sandbox: Mapped[bool]
+
+
+class PendingPush(Base):
+    """A reveal push that a device has not received yet."""
+
+    __tablename__ = "pending_pushes"
+
+    device_token: Mapped[str] = mapped_column(
+        ForeignKey("devices.token", ondelete="CASCADE"), primary_key=True
+    )
+    week_id: Mapped[WeekForeignKey] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    # Null until the first attempt.
+    retry_at: Mapped[datetime | None]
+
+    device: Mapped[Device] = relationship(lazy="joined", innerjoin=True)

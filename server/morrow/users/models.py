@@ -50,6 +50,7 @@ class User(Base):
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime]
+    last_signed_in_at: Mapped[datetime]
     timezone: Mapped[str]
     onboarding_done: Mapped[bool] = mapped_column(default=False)
     reminder_time: Mapped[str | None]

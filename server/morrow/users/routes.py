@@ -1,7 +1,12 @@
 from apiflask import APIBlueprint, EmptySchema
 
-from morrow.auth.guard import token_auth
+from morrow.auth.guard import get_current_session, get_current_user, lock_current_user, token_auth
+from morrow.clock import get_now
+from morrow.database import db
 from morrow.users import schemas
+from morrow.users.consent import grant_consent, revoke_consent
+from morrow.users.deletion import delete_account
+from morrow.users.profile import apply_patch, apply_targets, load_profile
 
 blueprint = APIBlueprint("users", __name__)
 
@@ -10,7 +15,7 @@ blueprint = APIBlueprint("users", __name__)
 @blueprint.auth_required(token_auth)
 @blueprint.output(schemas.User)
 def get_me() -> schemas.User:
-    raise NotImplementedError
+    return load_profile(get_current_session().user_id, get_now())
 
 
 @blueprint.patch("/me")
@@ -18,14 +23,19 @@ def get_me() -> schemas.User:
 @blueprint.input(schemas.UserPatch)
 @blueprint.output(schemas.User)
 def update_me(json_data: schemas.UserPatch) -> schemas.User:
-    raise NotImplementedError
+    user = lock_current_user()
+    apply_patch(user, json_data)
+    db.session.commit()
+    return load_profile(user.id, get_now())
 
 
 @blueprint.delete("/me")
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def delete_me() -> str:
-    raise NotImplementedError
+    delete_account(get_current_user())
+    db.session.commit()
+    return ""
 
 
 @blueprint.put("/consent")
@@ -33,7 +43,14 @@ def delete_me() -> str:
 @blueprint.input(schemas.ConsentInput)
 @blueprint.output(schemas.User)
 def set_consent(json_data: schemas.ConsentInput) -> schemas.User:
-    raise NotImplementedError
+    now = get_now()
+    user = lock_current_user()
+    if json_data.ai_portrait_granted:
+        grant_consent(user, now)
+    else:
+        revoke_consent(user, now)
+    db.session.commit()
+    return load_profile(user.id, now)
 
 
 @blueprint.put("/targets")
@@ -41,4 +58,7 @@ def set_consent(json_data: schemas.ConsentInput) -> schemas.User:
 @blueprint.input(schemas.HabitTargets)
 @blueprint.output(schemas.User)
 def set_targets(json_data: schemas.HabitTargets) -> schemas.User:
-    raise NotImplementedError
+    user = lock_current_user()
+    apply_targets(user, json_data)
+    db.session.commit()
+    return load_profile(user.id, get_now())
