@@ -2,10 +2,17 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 from flask import Response
+from sqlalchemy import Select, select
 
+from morrow.api.errors import InvalidFieldsError
 from morrow.api.files import FILE_SCHEMA
-from morrow.auth.guard import token_auth
+from morrow.auth.guard import get_current_session, lock_current_user, token_auth
+from morrow.clock import get_now
+from morrow.database import db
 from morrow.logs import schemas
+from morrow.logs.export import build_csv
+from morrow.logs.models import HabitLog
+from morrow.logs.writing import write_log
 
 blueprint = APIBlueprint("logs", __name__)
 
@@ -15,14 +22,19 @@ blueprint = APIBlueprint("logs", __name__)
 @blueprint.input(schemas.DateRangeQuery, location="query")
 @blueprint.output(schemas.HabitLogList)
 def list_logs(query_data: schemas.DateRangeQuery) -> schemas.HabitLogList:
-    raise NotImplementedError
+    query = select_own_logs(include_deleted=query_data.include_deleted).where(
+        HabitLog.date.between(query_data.from_date, query_data.to_date)
+    )
+    return schemas.HabitLogList.model_validate({"items": db.session.scalars(query).all()})
 
 
 @blueprint.get("/logs/export")
 @blueprint.auth_required(token_auth)
 @blueprint.output(FILE_SCHEMA, content_type="text/csv")
 def export_logs() -> Response:
-    raise NotImplementedError
+    logs = db.session.scalars(select_own_logs(include_deleted=False))
+    headers = {"Content-Disposition": "attachment; filename=morrow-logs.csv"}
+    return Response(build_csv(logs), mimetype="text/csv", headers=headers)
 
 
 @blueprint.post("/logs")
@@ -30,7 +42,8 @@ def export_logs() -> Response:
 @blueprint.input(schemas.HabitLogInput)
 @blueprint.output(schemas.HabitLog)
 def create_log(json_data: schemas.HabitLogInput) -> schemas.HabitLog:
-    raise NotImplementedError
+    """Store an entry and return its winning version. Repeating the request changes nothing."""
+    return commit_write(json_data.id, json_data, is_deleted=False)
 
 
 @blueprint.put("/logs/<uuid:log_id>")
@@ -38,7 +51,8 @@ def create_log(json_data: schemas.HabitLogInput) -> schemas.HabitLog:
 @blueprint.input(schemas.HabitLogInput)
 @blueprint.output(schemas.HabitLog)
 def update_log(log_id: UUID, json_data: schemas.HabitLogInput) -> schemas.HabitLog:
-    raise NotImplementedError
+    """Replace or restore an entry unless a later version is stored; return the winner."""
+    return commit_write(log_id, json_data, is_deleted=False)
 
 
 @blueprint.delete("/logs/<uuid:log_id>")
@@ -46,4 +60,22 @@ def update_log(log_id: UUID, json_data: schemas.HabitLogInput) -> schemas.HabitL
 @blueprint.input(schemas.HabitLogInput)
 @blueprint.output(schemas.HabitLog)
 def delete_log(log_id: UUID, json_data: schemas.HabitLogInput) -> schemas.HabitLog:
-    raise NotImplementedError
+    """Store a tombstone unless a later version is stored; return the winner."""
+    return commit_write(log_id, json_data, is_deleted=True)
+
+
+def select_own_logs(*, include_deleted: bool) -> Select[HabitLog]:
+    query = (
+        select(HabitLog)
+        .where(HabitLog.user_id == get_current_session().user_id)
+        .order_by(HabitLog.date, HabitLog.type, HabitLog.created_at, HabitLog.id)
+    )
+    return query if include_deleted else query.where(~HabitLog.is_deleted)
+
+
+def commit_write(log_id: UUID, log: schemas.HabitLogInput, *, is_deleted: bool) -> schemas.HabitLog:
+    if log.id != log_id:
+        raise InvalidFieldsError({"id": f"id must equal the ID in the path, {log_id}"})
+    winner = write_log(lock_current_user(), log, get_now(), is_deleted=is_deleted)
+    db.session.commit()
+    return schemas.HabitLog.model_validate(winner)

@@ -6,6 +6,8 @@ from pydantic import Field, ValidationInfo, field_validator
 from morrow.api.schemas import ApiSchema, BoundedDate, BoundedDatetime
 from morrow.logs.habits import MAX_ENTRY_VALUES, HabitType
 
+MAX_RANGE_DAYS = 366
+
 
 class HabitLogInput(ApiSchema):
     id: UUID
@@ -41,3 +43,12 @@ class HabitLogList(ApiSchema):
 class DateRangeQuery(ApiSchema):
     from_date: BoundedDate = Field(alias="from")
     to_date: BoundedDate = Field(alias="to")
+    include_deleted: bool = Field(default=False, description="Also list tombstones.")
+
+    @field_validator("to_date")
+    @classmethod
+    def validate_range(cls, to_date: dt.date, info: ValidationInfo) -> dt.date:
+        from_date = info.data.get("from_date")
+        if from_date is not None and not 0 <= (to_date - from_date).days < MAX_RANGE_DAYS:
+            raise ValueError(f"the range from..to must span 1 to {MAX_RANGE_DAYS} days")
+        return to_date
