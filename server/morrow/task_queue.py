@@ -11,12 +11,14 @@ TASK_MODULES = [
     "morrow.auth.tasks",
     "morrow.media.tasks",
     "morrow.push.tasks",
+    "morrow.weeks.tasks",
 ]
 
 PERIODIC_TASK_INTERVALS = {
     "morrow.auth.tasks.purge_expired_credentials": timedelta(hours=1),
     "morrow.media.tasks.delete_pending_files": timedelta(minutes=1),
     "morrow.push.tasks.send_due_pushes": timedelta(minutes=1),
+    "morrow.weeks.tasks.close_all_due_weeks": timedelta(minutes=1),
 }
 
 
