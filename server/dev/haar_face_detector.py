@@ -9,7 +9,6 @@ from PIL import Image, ImageOps
 
 from morrow.photos.face_detector import DETECTION_SIDE_PX
 
-CASCADE_PATH = files("cv2") / "data" / "haarcascade_frontalface_alt2.xml"
 MIN_FACE_SIDE_PX = 64
 ROTATIONS_DEGREES = (0, 20, -20)
 
@@ -24,11 +23,15 @@ class FaceBox:
     rotation_degrees: int
 
 
+def load_cascade(name: str) -> cv2.CascadeClassifier:
+    """Load a new classifier; one instance is not safe to share between threads."""
+    return cv2.CascadeClassifier(str(files("cv2") / "data" / f"haarcascade_{name}.xml"))
+
+
 def find_largest_face(image: Image.Image) -> FaceBox | None:
     thumbnail = ImageOps.contain(image.convert("L"), (DETECTION_SIDE_PX, DETECTION_SIDE_PX))
     scale = image.width / thumbnail.width
-    # A classifier is not thread-safe, so each call has its own.
-    classifier = cv2.CascadeClassifier(str(CASCADE_PATH))
+    classifier = load_cascade("frontalface_alt2")
     for rotation_degrees in ROTATIONS_DEGREES:
         boxes = classifier.detectMultiScale(
             np.asarray(thumbnail.rotate(rotation_degrees, Image.Resampling.BILINEAR)),

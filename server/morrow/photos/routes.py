@@ -1,11 +1,33 @@
 from apiflask import APIBlueprint, EmptySchema
-from flask import Response
+from flask import Response, request
+from werkzeug.exceptions import RequestEntityTooLarge
 
+from morrow.api.errors import NotFoundError, build_error_response
 from morrow.api.files import FILE_SCHEMA
-from morrow.auth.guard import token_auth
+from morrow.auth.guard import get_current_user, lock_current_user, token_auth
+from morrow.clock import get_now
+from morrow.database import db
+from morrow.media.storage import get_media_storage
 from morrow.photos import schemas
+from morrow.photos.errors import PhotoTooLargeError
+from morrow.photos.normalization import MAX_UPLOAD_BYTES, MAX_UPLOAD_MB
+from morrow.photos.service import remove_photo, replace_photo
+from morrow.rendering.scheduling import cancel_rendering
+
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 blueprint = APIBlueprint("photos", __name__)
+
+
+@blueprint.before_request
+def set_upload_body_limit() -> None:
+    if request.method == "PUT":
+        request.max_content_length = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
+
+
+@blueprint.errorhandler(RequestEntityTooLarge)
+def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
+    return build_error_response(PhotoTooLargeError(f"{MAX_UPLOAD_MB} MB"))
 
 
 @blueprint.put("/photo")
@@ -13,18 +35,29 @@ blueprint = APIBlueprint("photos", __name__)
 @blueprint.input(schemas.PhotoUpload, location="files")
 @blueprint.output(schemas.BaselinePhoto)
 def upload_photo(files_data: schemas.PhotoUpload) -> schemas.BaselinePhoto:
-    raise NotImplementedError
+    photo = replace_photo(get_current_user(), files_data.photo.read(), get_now())
+    db.session.commit()
+    return schemas.BaselinePhoto.model_validate(photo)
 
 
 @blueprint.get("/photo")
 @blueprint.auth_required(token_auth)
 @blueprint.output(FILE_SCHEMA, content_type="image/jpeg")
 def get_photo() -> Response:
-    raise NotImplementedError
+    photo = get_current_user().photo
+    if photo is None:
+        raise NotFoundError("Photo")
+    photo_jpeg = get_media_storage().read_file(photo.storage_key)
+    # The URL is the same for every account and every replacement.
+    return Response(photo_jpeg, mimetype="image/jpeg", headers={"Cache-Control": "no-store"})
 
 
 @blueprint.delete("/photo")
 @blueprint.auth_required(token_auth)
 @blueprint.output(EmptySchema, status_code=204)
 def delete_photo() -> str:
-    raise NotImplementedError
+    user = lock_current_user()
+    remove_photo(user)
+    cancel_rendering(user)
+    db.session.commit()
+    return ""
