@@ -10,6 +10,7 @@ from morrow.auth.guard import get_current_session, lock_current_user, token_auth
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.logs import schemas
+from morrow.logs.appending import append_log
 from morrow.logs.export import build_csv
 from morrow.logs.models import HabitLog
 from morrow.logs.writing import write_log
@@ -43,7 +44,11 @@ def export_logs() -> Response:
 @blueprint.output(schemas.HabitLog)
 def create_log(json_data: schemas.HabitLogInput) -> schemas.HabitLog:
     """Store an entry and return its winning version. Repeating the request changes nothing."""
-    return commit_write(json_data.id, json_data, is_deleted=False)
+    appended_log = append_log(get_current_session().user_id, json_data, get_now())
+    if appended_log is None:
+        return commit_write(json_data.id, json_data, is_deleted=False)
+    db.session.commit()
+    return appended_log
 
 
 @blueprint.put("/logs/<uuid:log_id>")

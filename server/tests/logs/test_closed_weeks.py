@@ -9,6 +9,7 @@ from morrow.api.errors import InvalidFieldsError
 from morrow.database import db
 from morrow.logs.schemas import HabitLogInput
 from morrow.logs.writing import insert_late_logs
+from morrow.users.locking import lock_user
 from morrow.weeks.closing import close_due_weeks
 from tests.factories import create_auth_headers
 from tests.logs.helpers import (
@@ -119,17 +120,17 @@ def test_frozen_entry_cannot_move_into_open_week(device, close_week):
     assert put_log(device, build_later_body(body, date="2027-01-18")).json["code"] == "week_closed"
 
 
-def test_write_that_waits_for_close_is_late(app, user, clock):
+@pytest.mark.parametrize("habit", ["sleep", "water"])
+def test_write_that_waits_for_close_is_late(app, user, habit):
     headers = create_auth_headers(user)
-    clock.move_to(AFTER_CLOSE)
-    close_due_weeks(user.id, AFTER_CLOSE)
+    body = build_body(type=habit, value=7)
+    lock_user(user.id)
 
     with ThreadPoolExecutor() as executor:
-        request = executor.submit(
-            FlaskClient(app).post, "/logs", json=build_body(), headers=headers
-        )
+        request = executor.submit(FlaskClient(app).post, "/logs", json=body, headers=headers)
         while not (request.done() or db.session.scalar(BLOCKED_BY_THIS_SESSION_QUERY)):
             pass
+        close_due_weeks(user.id, AFTER_CLOSE)
         db.session.commit()
 
     assert request.result().json["isLate"] is True

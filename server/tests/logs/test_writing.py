@@ -182,17 +182,18 @@ def test_full_habit_day_accepts_edit(user, device):
     assert response.json["value"] == 1
 
 
-def test_creation_executes_at_most_four_statements(device):
+@pytest.mark.parametrize(("habit", "expected_count"), [("water", 2), ("sleep", 4)])
+def test_creation_executes_few_statements(device, habit, expected_count):
     statements = []
 
     def record_statement(connection, cursor, statement, *arguments):
         statements.append(statement)
 
     event.listen(db.engine, "before_cursor_execute", record_statement)
-    post_log(device)
+    post_log(device, type=habit, value=7)
     event.remove(db.engine, "before_cursor_execute", record_statement)
 
-    assert len(statements) <= 4
+    assert len(statements) <= expected_count
 
 
 def test_database_refuses_second_live_sleep_log_of_day(user):
