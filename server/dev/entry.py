@@ -1,0 +1,7 @@
+"""The objects that gunicorn and Celery load."""
+
+from dev.app import create_dev_app
+from dev.settings import DevSettings
+
+app = create_dev_app(DevSettings())
+celery_app = app.extensions["celery"]
