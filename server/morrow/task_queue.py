@@ -8,16 +8,22 @@ from flask import Flask
 from morrow.settings import Settings
 
 TASK_MODULES = [
+    "morrow.billing.tasks",
     "morrow.auth.tasks",
     "morrow.media.tasks",
     "morrow.push.tasks",
+    "morrow.rendering.tasks",
     "morrow.weeks.tasks",
 ]
 
 PERIODIC_TASK_INTERVALS = {
+    "morrow.billing.tasks.queue_due_purchase_checks": timedelta(minutes=5),
+    "morrow.billing.tasks.retry_unverified_receipts": timedelta(minutes=5),
+    "morrow.billing.tasks.revoke_voided_purchases": timedelta(hours=6),
     "morrow.auth.tasks.purge_expired_credentials": timedelta(hours=1),
     "morrow.media.tasks.delete_pending_files": timedelta(minutes=1),
     "morrow.push.tasks.send_due_pushes": timedelta(minutes=1),
+    "morrow.rendering.tasks.requeue_lost_jobs": timedelta(minutes=1),
     "morrow.weeks.tasks.close_all_due_weeks": timedelta(minutes=1),
 }
 

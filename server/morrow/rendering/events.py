@@ -1,9 +1,9 @@
 from enum import StrEnum
 from functools import partial
+from uuid import UUID
 
 from morrow.database import run_after_commit
 from morrow.realtime import emit_to_user
-from morrow.weeks.models import Week
 
 
 class WeekEvent(StrEnum):
@@ -13,5 +13,5 @@ class WeekEvent(StrEnum):
     UPDATED = "week:updated"
 
 
-def schedule_week_event(week: Week, event: WeekEvent) -> None:
-    run_after_commit(partial(emit_to_user, week.user_id, event, {"weekId": str(week.id)}))
+def schedule_week_event(user_id: UUID, week_id: UUID, event: WeekEvent) -> None:
+    run_after_commit(partial(emit_to_user, user_id, event, {"weekId": str(week_id)}))

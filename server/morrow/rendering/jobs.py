@@ -64,20 +64,24 @@ def create_job(
     db.session.add(job)
 
 
-def restart_job(
-    week: Week, horizon: int, now: datetime, revised_figures: WeekFigures | None = None
-) -> None:
-    """Queue `horizon` with every attempt left. A job for the same figures keeps its portraits."""
-    job = find_job(week, horizon)
-    if job is not None and job.revised_figures != revised_figures:
-        discard_job(job)
-        job = None
+def retry_job(job: RenderJob, now: datetime) -> None:
+    """Give a failed job every attempt again. It keeps its staged portraits."""
+    job.attempt_count = 0
+    queue_attempt(job, now)
 
+
+def ensure_job(week: Week, horizon: int, now: datetime) -> None:
+    """Make sure that `horizon` is being rendered; an active job, revision or not, continues."""
+    job = find_job(week, horizon)
     if job is None:
-        create_job(week, horizon, now, revised_figures)
-    elif not job.is_active:
-        job.attempt_count = 0
-        queue_attempt(job, now)
+        create_job(week, horizon, now)
+    elif job.is_active:
+        return
+    elif job.is_revision:
+        discard_job(job)
+        create_job(week, horizon, now)
+    else:
+        retry_job(job, now)
 
 
 def discard_pending_files(job: RenderJob) -> None:

@@ -9,7 +9,7 @@ from morrow.portraits.access import is_horizon_complete
 from morrow.portraits.queries import list_published_portraits
 from morrow.portraits.rules import Horizon, select_tier
 from morrow.rendering.events import WeekEvent, schedule_week_event
-from morrow.rendering.jobs import create_job, discard_job, restart_job
+from morrow.rendering.jobs import create_job, discard_job, ensure_job
 from morrow.rendering.models import RenderJob
 from morrow.users.models import User
 from morrow.weeks.figures import compute_completeness
@@ -34,7 +34,7 @@ def find_latest_revealed_week(user: User) -> Week | None:
 def skip_week(week: Week, reason: SkipReason) -> None:
     week.status = WeekStatus.SKIPPED
     week.skip_reason = reason
-    schedule_week_event(week, WeekEvent.UPDATED)
+    schedule_week_event(week.user_id, week.id, WeekEvent.UPDATED)
 
 
 def schedule_reveal(user: User, week: Week, now: datetime) -> None:
@@ -58,7 +58,7 @@ def cancel_rendering(user: User) -> None:
     job_query = select(RenderJob).join(RenderJob.week).where(Week.user_id == user.id)
     for job in db.session.scalars(job_query).all():
         if job.week.status is WeekStatus.READY:
-            schedule_week_event(job.week, WeekEvent.UPDATED)
+            schedule_week_event(user.id, job.week_id, WeekEvent.UPDATED)
         discard_job(job)
 
     week_query = select(Week).where(Week.user_id == user.id, Week.status.in_(UNREVEALED_STATUSES))
@@ -80,5 +80,5 @@ def schedule_upgrade_renders(user: User, now: datetime) -> None:
     pro_portraits = [portrait for portrait in portraits if portrait.tier is pro_tier]
     for horizon in Horizon:
         if not is_horizon_complete(week, horizon, pro_portraits, is_pro=True):
-            restart_job(week, horizon, now)
-    schedule_week_event(week, WeekEvent.UPDATED)
+            ensure_job(week, horizon, now)
+    schedule_week_event(week.user_id, week.id, WeekEvent.UPDATED)

@@ -1,0 +1,86 @@
+"""Starting, holding and failing an attempt of a job."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from morrow.context import get_settings
+from morrow.database import db
+from morrow.rendering.events import WeekEvent, schedule_week_event
+from morrow.rendering.jobs import discard_pending_files, queue_attempt
+from morrow.rendering.models import MAX_ATTEMPT_COUNT, JobStatus, RenderJob
+from morrow.rendering.scheduling import UNREVEALED_STATUSES
+from morrow.users.locking import lock_user
+from morrow.users.models import User
+from morrow.weeks.models import Week, WeekStatus
+
+BACKOFF_FACTOR = 2
+
+
+@dataclass(frozen=True)
+class Attempt:
+    id: UUID
+    user_id: UUID
+
+
+def compute_lease_expiry(now: datetime) -> datetime:
+    return now + timedelta(seconds=get_settings().render_lease_seconds)
+
+
+def compute_backoff(attempt_count: int) -> timedelta:
+    first_delay = timedelta(seconds=get_settings().render_backoff_seconds)
+    multiplier: int = BACKOFF_FACTOR ** (attempt_count - 1)
+    return first_delay * multiplier
+
+
+def claim_attempt(attempt_id: UUID, now: datetime) -> Attempt | None:
+    """Start and count a queued attempt. Of concurrent callers, exactly one gets it."""
+    user_id = db.session.scalar(
+        update(RenderJob)
+        .where(RenderJob.attempt_id == attempt_id, RenderJob.status == JobStatus.QUEUED)
+        .values(
+            status=JobStatus.RUNNING,
+            attempt_count=RenderJob.attempt_count + 1,
+            lease_expires_at=compute_lease_expiry(now),
+        )
+        .returning(select(Week.user_id).where(Week.id == RenderJob.week_id).scalar_subquery())
+    )
+    return None if user_id is None else Attempt(attempt_id, user_id)
+
+
+def lock_attempt(attempt: Attempt) -> tuple[User, RenderJob] | None:
+    """Take the user lock. Return None if the attempt was cancelled or has ended."""
+    user = lock_user(attempt.user_id)
+    job = db.session.scalar(
+        select(RenderJob).filter_by(attempt_id=attempt.id, status=JobStatus.RUNNING)
+    )
+    if user is None or job is None:
+        return None
+    return user, job
+
+
+def fail_attempt(attempt: Attempt, now: datetime, *, is_retryable: bool) -> None:
+    """Queue the next attempt with backoff, or fail the job."""
+    locked = lock_attempt(attempt)
+    if locked is None:
+        return
+    _, job = locked
+
+    # The week is not loaded, so that a failure caused by its stored figures is recorded too.
+    failed_week_id = db.session.scalar(
+        update(Week)
+        .where(Week.id == job.week_id, Week.status.in_(UNREVEALED_STATUSES))
+        .values(status=WeekStatus.FAILED)
+        .returning(Week.id)
+    )
+    discard_pending_files(job)
+    job.lease_expires_at = None
+    if is_retryable and job.attempt_count < MAX_ATTEMPT_COUNT:
+        queue_attempt(job, now, compute_backoff(job.attempt_count))
+        return
+
+    job.status = JobStatus.FAILED
+    event = WeekEvent.UPDATED if failed_week_id is None else WeekEvent.FAILED
+    schedule_week_event(attempt.user_id, job.week_id, event)

@@ -1,0 +1,54 @@
+"""Finds the jobs that a killed worker or an emptied broker left behind."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from celery import current_app as celery_app
+from sqlalchemy import func, select
+
+from morrow.database import db
+from morrow.rendering.attempts import Attempt
+from morrow.rendering.jobs import publish_job
+from morrow.rendering.models import JobStatus, RenderJob
+from morrow.weeks.models import Week
+
+# A younger job's message may still be on its way to the broker or to a worker's thread.
+DELIVERY_GRACE_PERIOD = timedelta(seconds=30)
+MAX_REPUBLISHED_JOB_COUNT = 1000
+
+
+def list_expired_attempts(now: datetime) -> Sequence[Attempt]:
+    query = (
+        select(RenderJob.attempt_id, Week.user_id)
+        .join(RenderJob.week)
+        .where(RenderJob.lease_expires_at <= now)
+    )
+    return [Attempt(attempt_id, user_id) for attempt_id, user_id in db.session.execute(query)]
+
+
+def count_broker_messages() -> int:
+    with celery_app.connection_for_read() as connection:
+        queue = connection.default_channel.queue_declare(celery_app.conf.task_default_queue)
+    message_count: int = queue.message_count
+    return message_count
+
+
+def republish_lost_jobs(now: datetime) -> None:
+    """Publish as many jobs as the broker lacks messages, so that a backlog adds no duplicates.
+
+    The broker delivers the oldest first, so the lost jobs are the oldest that still wait.
+    """
+    is_queued = RenderJob.status == JobStatus.QUEUED
+    count_query = select(func.count()).where(is_queued, RenderJob.run_at <= now)
+    lost_count = db.session.scalars(count_query).one() - count_broker_messages()
+    if lost_count <= 0:
+        return
+
+    query = (
+        select(RenderJob)
+        .where(is_queued, RenderJob.run_at <= now - DELIVERY_GRACE_PERIOD)
+        .order_by(RenderJob.horizon, RenderJob.run_at)
+        .limit(min(lost_count, MAX_REPUBLISHED_JOB_COUNT))
+    )
+    for job in db.session.scalars(query):
+        publish_job(job)

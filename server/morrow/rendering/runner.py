@@ -1,0 +1,61 @@
+"""The body of the render task. It commits after each step, as a task does."""
+
+import logging
+from collections.abc import Callable
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from morrow.context import get_services
+from morrow.database import db
+from morrow.portraits.files import encode_portrait
+from morrow.rendering.attempts import Attempt, claim_attempt, fail_attempt
+from morrow.rendering.image_model import PermanentModelError
+from morrow.rendering.models import JobStatus, RenderJob
+from morrow.rendering.steps import advance_job, stage_portrait
+from morrow.weeks.models import Week
+
+logger = logging.getLogger(__name__)
+
+Clock = Callable[[], datetime]
+
+
+def render_portraits(attempt: Attempt, get_time: Clock) -> None:
+    while True:
+        call = advance_job(attempt, get_time())
+        # Releases the lock and the connection for the duration of the model call.
+        db.session.commit()
+        if call is None:
+            return
+        image = get_services().image_model.render_portrait(call.photo_jpeg, call.summary)
+        stage_portrait(attempt, call.portrait, encode_portrait(image, call.portrait.tier))
+        db.session.commit()
+
+
+def run_attempt(attempt_id: UUID, get_time: Clock) -> None:
+    """Run the attempt if it is still queued; any error counts as its failure."""
+    attempt = claim_attempt(attempt_id, get_time())
+    db.session.commit()
+    if attempt is None:
+        return
+    try:
+        render_portraits(attempt, get_time)
+    except Exception as error:
+        logger.exception("Render failed for attempt_id=%s", attempt_id)
+        db.session.rollback()
+        fail_attempt(attempt, get_time(), is_retryable=not isinstance(error, PermanentModelError))
+        db.session.commit()
+
+
+def run_queued_jobs(user_id: UUID, now: datetime) -> None:
+    """Run a user's jobs in this process, without backoff, until none is queued."""
+    query = (
+        select(RenderJob.attempt_id)
+        .join(RenderJob.week)
+        .where(Week.user_id == user_id, RenderJob.status == JobStatus.QUEUED)
+        .order_by(RenderJob.horizon, Week.start_date)
+        .limit(1)
+    )
+    while attempt_id := db.session.scalar(query):
+        run_attempt(attempt_id, lambda: now)
