@@ -7,11 +7,13 @@ from flask_migrate import upgrade
 from redis import Redis, RedisError
 from sqlalchemy.exc import ArgumentError
 
-from dev.app import create_dev_app
+from dev.app import create_dev_services
 from dev.databases import create_database_if_missing
 from dev.processes import run_processes
+from dev.retoucher import RetouchingImageModel
 from dev.seed import DEMO_PLANS, seed_demo_accounts
 from dev.settings import DATA_DIRECTORY, DevSettings
+from morrow.app import create_app
 from morrow.clock import get_now
 
 REDIS_TIMEOUT_SECONDS = 5
@@ -49,7 +51,8 @@ def run_dev_server() -> None:
     settings = DevSettings()
     connect_to_backing_services(settings)
     DATA_DIRECTORY.mkdir(exist_ok=True)
-    with create_dev_app(settings).app_context():
+    # Seeding makes dozens of model calls, so it never uses the model at IMAGE_MODEL_URL.
+    with create_app(settings, create_dev_services(RetouchingImageModel())).app_context():
         upgrade()
         seed_demo_accounts(get_now())
 

@@ -30,18 +30,18 @@ def create_image_model() -> ImageModel:
     return RetouchingImageModel()
 
 
-def create_dev_services() -> Services:
+def create_dev_services(image_model: ImageModel) -> Services:
     return Services(
         mailer=PrintingMailer(),
         face_detector=HaarFaceDetector(),
-        image_model=InstrumentedImageModel(create_image_model()),
+        image_model=image_model,
         push_sender=SocketPushSender(),
         purchase_verifier=FakePurchaseVerifier(),
     )
 
 
 def create_dev_app(settings: Settings) -> APIFlask:
-    app = create_app(settings, create_dev_services())
+    app = create_app(settings, create_dev_services(InstrumentedImageModel(create_image_model())))
     app.extensions["stand_in_state"] = StandInState(settings.redis_url)
     app.register_blueprint(routes.blueprint)
     CORS(

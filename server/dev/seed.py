@@ -11,6 +11,7 @@ from morrow.database import db
 from morrow.logs.schemas import HabitLogInput
 from morrow.logs.writing import write_log
 from morrow.photos.service import replace_photo
+from morrow.rendering.runner import run_queued_jobs
 from morrow.users.consent import grant_consent
 from morrow.users.models import User
 from morrow.users.registration import create_user, find_user_by_email
@@ -39,7 +40,7 @@ def replay_week(user: User, demo_week: DemoWeek) -> None:
     close_due_weeks(user.id, ends_at)
 
 
-def create_demo_account(email: str, plan: Plan | None, now: datetime) -> None:
+def create_demo_account(email: str, plan: Plan | None, now: datetime) -> User:
     open_start_date = compute_first_start_date(now, DEMO_TIMEZONE)
     previous_start_date = open_start_date - timedelta(weeks=len(PAST_WEEKS) + 1)
     signed_up_at = compute_ends_at(previous_start_date, DEMO_TIMEZONE)
@@ -57,11 +58,14 @@ def create_demo_account(email: str, plan: Plan | None, now: datetime) -> None:
     for demo_week in later_weeks:
         replay_week(user, demo_week)
     write_demo_logs(user, OPEN_WEEK, now)
+    return user
 
 
 def seed_demo_accounts(now: datetime) -> None:
     """Create each missing account in one transaction, so that none is left half seeded."""
     for email, plan in DEMO_PLANS.items():
         if find_user_by_email(email) is None:
-            create_demo_account(email, plan, now)
+            print(f"Seeding {email}", flush=True)
+            user = create_demo_account(email, plan, now)
             db.session.commit()
+            run_queued_jobs(user.id, now)

@@ -1,11 +1,10 @@
-from http import HTTPStatus
 from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from morrow.api.errors import ApiError
 from morrow.auth.guard import get_current_session, get_current_user, token_auth
 from morrow.clock import get_now
+from morrow.portraits.access import ProRequiredError
 from morrow.weeks import schemas
 from morrow.weeks.deep_dive import build_deep_dive
 from morrow.weeks.history import load_week, load_week_page
@@ -36,5 +35,5 @@ def get_deep_dive(week_id: UUID) -> schemas.DeepDive:
     user = get_current_user()
     week = get_closed_week(user.id, week_id)
     if not user.entitlement.grants_pro(get_now()):
-        raise ApiError(HTTPStatus.FORBIDDEN, "pro_required", "The Deep Dive requires Pro.")
+        raise ProRequiredError
     return build_deep_dive(week)
