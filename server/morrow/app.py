@@ -14,6 +14,7 @@ from morrow.crash_reports import routes as crash_report_routes
 from morrow.database import db
 from morrow.logs import routes as log_routes
 from morrow.media.storage import MediaStorage
+from morrow.pages import routes as page_routes
 from morrow.photos import routes as photo_routes
 from morrow.portraits import routes as portrait_routes
 from morrow.push import routes as push_routes
@@ -39,6 +40,7 @@ BLUEPRINTS = [
     push_routes.blueprint,
     billing_routes.blueprint,
     crash_report_routes.blueprint,
+    page_routes.blueprint,
     health.blueprint,
 ]
 

@@ -13,6 +13,7 @@ TASK_MODULES = [
     "morrow.media.tasks",
     "morrow.push.tasks",
     "morrow.rendering.tasks",
+    "morrow.users.tasks",
     "morrow.weeks.tasks",
 ]
 
@@ -24,6 +25,7 @@ PERIODIC_TASK_INTERVALS = {
     "morrow.media.tasks.delete_pending_files": timedelta(minutes=1),
     "morrow.push.tasks.send_due_pushes": timedelta(minutes=1),
     "morrow.rendering.tasks.requeue_lost_jobs": timedelta(minutes=1),
+    "morrow.users.tasks.purge_expired_face_data": timedelta(hours=1),
     "morrow.weeks.tasks.close_all_due_weeks": timedelta(minutes=1),
 }
 

@@ -19,7 +19,7 @@ from morrow.database import db
 logger = logging.getLogger(__name__)
 
 CODE_DIGIT_COUNT = 6
-CODE_LIFETIME = timedelta(minutes=10)
+CODE_LIFETIME_MINUTES = 10
 
 # Decorates every route that calls `mail_code`.
 limit_code_requests_per_client = limiter.shared_limit(
@@ -82,7 +82,7 @@ def mail_code(email: str, now: datetime) -> None:
 
     values = {
         "code_hash": hash_code(email, code),
-        "expires_at": now + CODE_LIFETIME,
+        "expires_at": now + timedelta(minutes=CODE_LIFETIME_MINUTES),
         "attempt_count": 0,
     }
     db.session.execute(

@@ -11,7 +11,7 @@ from morrow.database import db, run_after_commit
 from morrow.realtime import disconnect_auth_session
 from morrow.users.registration import sign_in_user
 
-blueprint = APIBlueprint("auth", __name__)
+blueprint = APIBlueprint("auth", __name__, template_folder="templates")
 
 
 @blueprint.post("/auth/code")
