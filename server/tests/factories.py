@@ -14,6 +14,8 @@ from morrow.logs.habits import HabitType
 from morrow.logs.models import HabitLog
 from morrow.media.storage import build_user_prefix, get_media_storage
 from morrow.photos.models import BaselinePhoto
+from morrow.portraits.rules import Variant
+from morrow.rendering.image_model import WeekSummary
 from morrow.users.registration import create_user
 
 
@@ -21,6 +23,24 @@ def build_jpeg(size=(640, 640)):
     buffer = io.BytesIO()
     Image.new("RGB", size, "tan").save(buffer, "JPEG")
     return buffer.getvalue()
+
+
+def build_week_summary(**overrides):
+    defaults = {
+        "week_id": uuid4(),
+        "avg_sleep_h": 7.0,
+        "exercise_min_total": 105,
+        "avg_water_ml": 2500,
+        "days_logged": 3,
+        "completeness": 1.0,
+        "score": -0.125,
+        "sleep_ratio": -0.125,
+        "exercise_ratio": -0.5,
+        "water_ratio": 0.25,
+        "horizon_years": 1,
+        "variant": Variant.PREDICTION,
+    }
+    return WeekSummary(**(defaults | overrides))
 
 
 def insert_user(*, email=None, timezone="UTC", now=None, is_pro=False, free_reveals_used=0):
