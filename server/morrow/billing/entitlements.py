@@ -9,6 +9,7 @@ from sqlalchemy import select
 from morrow.billing.models import Purchase, PurchaseStatus
 from morrow.billing.rules import compute_access_end, is_active_lifetime
 from morrow.database import db
+from morrow.rendering.scheduling import schedule_upgrade_renders
 from morrow.users.locking import lock_user
 
 
@@ -29,6 +30,7 @@ def refresh_entitlement(user_id: UUID | None, now: datetime) -> None:
     if user is None:
         return
     entitlement = user.entitlement
+    was_pro = entitlement.grants_pro(now)
     purchases = db.session.scalars(select(Purchase).where(Purchase.user_id == user.id)).all()
     purchase = select_longest_purchase(purchases)
 
@@ -38,3 +40,5 @@ def refresh_entitlement(user_id: UUID | None, now: datetime) -> None:
     entitlement.will_renew = (
         purchase is not None and purchase.status is PurchaseStatus.ACTIVE and purchase.will_renew
     )
+    if entitlement.grants_pro(now) and not was_pro:
+        schedule_upgrade_renders(user, now)

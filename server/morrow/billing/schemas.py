@@ -30,5 +30,11 @@ def serialize_entitlement(entitlement: models.Entitlement, now: datetime) -> Ent
 class PurchaseInput(ApiSchema):
     store: Store
     product_id: StorableText = Field(max_length=200)
-    receipt: StorableText = Field(description="Apple's signed transaction or Google's token.")
+    receipt: StorableText = Field(
+        min_length=1, description="Apple's signed transaction or Google's token."
+    )
     is_restore: bool
+
+
+class AppStoreNotification(ApiSchema):
+    signed_payload: str
