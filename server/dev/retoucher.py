@@ -40,7 +40,8 @@ class FaceGrid:
         """Return a Gaussian on both sides of the face, laid along a parabola through (x, y)."""
         offset_x = self.x - x
         offset_y = self.y - y - offset_x * (slope + bend * offset_x)
-        return np.exp(-np.square(offset_x / width) - np.square(offset_y / height))
+        spot: Field = np.exp(-np.square(offset_x / width) - np.square(offset_y / height))
+        return spot
 
 
 @dataclass(frozen=True)
@@ -92,7 +93,7 @@ def build_retouches(photo_jpeg: bytes) -> Retouches:
         eye_lines += draw(0.86, 0.03 + slope / 7, 0.07, 0.011, slope=slope)
     forehead_lines = sum(draw(0, y, 0.45, 0.018, bend=0.12) for y in (-0.56, -0.69))
     smile_lines = draw(0.48, 0.82, 0.09, 0.08, slope=1.7, bend=5)
-    own_lines = draw(0, 0.35, 0.95, 1.3) * measure_creases(photo, 0.06 * unit_px)
+    own_lines = draw(0, 0.4, 0.95, 1.05) * measure_creases(photo, 0.06 * unit_px)
 
     return Retouches(
         tired_drop_px=unit_px * (0.045 * eyelids + 0.05 * outer_brows + 0.068 * mouth_corners),

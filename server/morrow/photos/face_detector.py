@@ -2,7 +2,7 @@ from typing import Protocol
 
 from PIL.Image import Image
 
-# Detectors scale the photo to this width, for which their thresholds are chosen.
+# Detectors fit the photo into a square of this side, for which their thresholds are chosen.
 DETECTION_SIDE_PX = 320
 
 

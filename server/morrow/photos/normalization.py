@@ -4,7 +4,7 @@ import io
 import re
 from contextlib import suppress
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
 
 from morrow.photos.errors import CorruptPhotoError, PhotoTooLargeError, UnsupportedFormatError
@@ -36,15 +36,27 @@ def identify_format(upload_bytes: bytes) -> str:
     return "unknown"
 
 
+def apply_orientation(image: Image.Image) -> Image.Image:
+    # `exif_transpose` re-encodes the other tags and fails on a malformed one, so they go first.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    image.info["exif"] = exif.tobytes()
+    return ImageOps.exif_transpose(image)
+
+
 def decode_upright_jpeg(upload_bytes: bytes) -> Image.Image:
     try:
         image = JpegImageFile(io.BytesIO(upload_bytes))
         if image.width * image.height > MAX_UPLOAD_MEGAPIXELS * 1_000_000:
-            raise PhotoTooLargeError(f"{MAX_UPLOAD_MEGAPIXELS} megapixels")
+            raise Image.DecompressionBombError
         # Decodes at the smallest scale that still covers the stored size.
         image.draft(None, (MAX_PHOTO_SIDE_PX, MAX_PHOTO_SIDE_PX))
-        return ImageOps.exif_transpose(image)
-    except (OSError, SyntaxError, ValueError) as error:
+        return apply_orientation(image)
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError(f"{MAX_UPLOAD_MEGAPIXELS} megapixels") from error
+    except Exception as error:
+        # Pillow reports malformed segments as OSError, SyntaxError, IndexError and other types.
         raise CorruptPhotoError from error
 
 

@@ -47,7 +47,11 @@ def get_photo() -> Response:
     photo = get_current_user().photo
     if photo is None:
         raise NotFoundError("Photo")
-    photo_jpeg = get_media_storage().read_file(photo.storage_key)
+    try:
+        photo_jpeg = get_media_storage().read_file(photo.storage_key)
+    except FileNotFoundError as error:
+        # The photo was deleted or replaced after its row was read.
+        raise NotFoundError("Photo") from error
     # The URL is the same for every account and every replacement.
     return Response(photo_jpeg, mimetype="image/jpeg", headers={"Cache-Control": "no-store"})
 
