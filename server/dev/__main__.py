@@ -33,14 +33,15 @@ def connect_to_backing_services(settings: DevSettings) -> None:
 
 def build_commands(settings: DevSettings) -> dict[str, list[str]]:
     celery = [sys.executable, "-m", "celery", "--quiet", "--app=dev.entry.celery_app"]
-    gunicorn = [sys.executable, "-m", "gunicorn", "dev.entry:app", "--log-level=warning"]
+    gunicorn = [sys.executable, "-m", "gunicorn", "dev.entry:app"]
     return {
         # Listens on every interface, so that a phone on the same network can connect.
         "API": [
             *gunicorn,
             f"--bind=0.0.0.0:{settings.port}",
-            "--worker-class=gevent",
             "--graceful-timeout=1",
+            # Every instance would claim the same socket path.
+            "--no-control-socket",
         ],
         "worker": [*celery, "worker", "--pool=threads", "--concurrency=4"],
         "beat": [*celery, "beat", f"--schedule={DATA_DIRECTORY}/beat-{settings.port}"],

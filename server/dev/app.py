@@ -40,8 +40,7 @@ def create_dev_services(image_model: ImageModel) -> Services:
     )
 
 
-def create_dev_app(settings: Settings) -> APIFlask:
-    app = create_app(settings, create_dev_services(InstrumentedImageModel(create_image_model())))
+def configure_dev_routes(app: APIFlask, settings: Settings) -> None:
     app.extensions["stand_in_state"] = StandInState(settings.redis_url)
     app.register_blueprint(routes.blueprint)
     CORS(
@@ -50,4 +49,9 @@ def create_dev_app(settings: Settings) -> APIFlask:
         expose_headers=["*"],
         max_age=PREFLIGHT_MAX_AGE_SECONDS,
     )
+
+
+def create_dev_app(settings: Settings) -> APIFlask:
+    app = create_app(settings, create_dev_services(InstrumentedImageModel(create_image_model())))
+    configure_dev_routes(app, settings)
     return app
