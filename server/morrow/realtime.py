@@ -6,11 +6,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-import flask_socketio
 from flask import Flask, current_app, request
-from flask_socketio import SocketIO, join_room, rooms
+from flask_socketio import SocketIO, disconnect, join_room, rooms
 from gevent.monkey import is_module_patched
 from redis import Redis
+from socketio import exceptions
 
 from morrow.api.errors import ApiError
 from morrow.auth.tokens import authenticate_token
@@ -19,6 +19,8 @@ from morrow.settings import Settings
 
 # Bounds the lifetime of socket IDs that a killed process leaves in Redis.
 SOCKET_REGISTRY_TTL = timedelta(days=7)
+# A client sends nothing but its token.
+MAX_CLIENT_MESSAGE_BYTES = 4096
 
 socketio = SocketIO()
 
@@ -31,8 +33,7 @@ def configure_realtime(app: Flask, settings: Settings) -> None:
         async_mode="gevent" if is_module_patched("socket") else "threading",
         message_queue=settings.redis_url,
         channel=settings.socket_channel,
-        # Long polling would need sticky sessions.
-        transports=["websocket"],
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
         # A socket authenticates with a token and never a cookie, so its origin grants nothing.
         cors_allowed_origins="*",
     )
@@ -67,7 +68,7 @@ def accept_socket(auth: object = None) -> None:
     try:
         auth_session = authenticate_token(token if isinstance(token, str) else "")
     except ApiError as error:
-        raise flask_socketio.ConnectionRefusedError(error.code) from error
+        raise exceptions.ConnectionRefusedError(error.code) from error
 
     with get_socket_registry().pipeline() as pipeline:
         for room in build_user_room(auth_session.user_id), build_auth_session_room(auth_session.id):
@@ -91,7 +92,7 @@ def emit_to_user(user_id: UUID, event: str, payload: dict[str, object]) -> None:
 
 def disconnect_room(room: str) -> None:
     for socket_id in get_socket_registry().sscan_iter(build_registry_key(room)):
-        flask_socketio.disconnect(socket_id, namespace="/")
+        disconnect(socket_id, namespace="/")
 
 
 def disconnect_user(user_id: UUID) -> None:

@@ -12,6 +12,7 @@ from morrow.database import db, run_after_commit
 from morrow.media.deletion import schedule_file_deletion
 from morrow.portraits.files import discard_portraits
 from morrow.portraits.queries import list_staged_portraits
+from morrow.portraits.rules import Horizon
 from morrow.rendering.models import JobStatus, RenderJob
 from morrow.weeks.figures import WeekFigures
 from morrow.weeks.models import Week
@@ -19,8 +20,7 @@ from morrow.weeks.models import Week
 # Published by name, because the task's own code queues jobs.
 RENDER_TASK_NAME = "morrow.rendering.tasks.run_render_job"
 # 0 is the highest priority. Every other task has it, so a push never waits for a backlog.
-ONE_YEAR_PRIORITY = 3
-LATER_HORIZON_PRIORITY = 6
+HORIZON_PRIORITIES = {Horizon.ONE_YEAR: 3, Horizon.FIVE_YEARS: 6, Horizon.TEN_YEARS: 9}
 
 
 def find_job(week: Week, horizon: int) -> RenderJob | None:
@@ -38,7 +38,7 @@ def publish_job(job: RenderJob, delay: timedelta = timedelta()) -> None:
             celery_app.send_task,
             RENDER_TASK_NAME,
             args=(str(job.attempt_id),),
-            priority=ONE_YEAR_PRIORITY if job.is_one_year else LATER_HORIZON_PRIORITY,
+            priority=HORIZON_PRIORITIES[Horizon(job.horizon)],
             countdown=delay.total_seconds() or None,
         )
     )

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from celery import current_app as celery_app
+from kombu.exceptions import ChannelError
 from sqlalchemy import func, select
 
 from morrow.database import db
@@ -28,9 +29,11 @@ def list_expired_attempts(now: datetime) -> Sequence[Attempt]:
 
 def count_broker_messages() -> int:
     with celery_app.connection_for_read() as connection:
-        queue = connection.default_channel.queue_declare(celery_app.conf.task_default_queue)
-    message_count: int = queue.message_count
-    return message_count
+        try:
+            return connection.SimpleQueue(celery_app.conf.task_default_queue).qsize()
+        except ChannelError:
+            # In Redis, an empty queue does not exist.
+            return 0
 
 
 def republish_lost_jobs(now: datetime) -> None:

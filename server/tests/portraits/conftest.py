@@ -1,0 +1,3 @@
+from tests.rendering.conftest import api, model, pro_api, pro_user, user
+
+__all__ = ["api", "model", "pro_api", "pro_user", "user"]
