@@ -1,0 +1,24 @@
+import type { DeviceServices } from '@/lib/services';
+import { registerApp } from '@/registerApp';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+const DEFAULT_API_PORT = 8000;
+
+/** The dev server runs on the host that serves the bundle. */
+function getApiUrl(): string {
+  const bundleHost = Constants.expoConfig?.hostUri ?? window.location.host;
+  const { hostname } = new URL(`http://${bundleHost}`);
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${DEFAULT_API_PORT}`;
+}
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Each module runs on one platform only. */
+function createDeviceServices(): DeviceServices {
+  if (Platform.OS === 'web') {
+    return require('./browser/browserServices').createBrowserServices();
+  }
+  return require('@/phoneServices').createPhoneServices();
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+registerApp({ ...createDeviceServices(), apiUrl: getApiUrl() });

@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AccountEffects } from '@/components/account/AccountEffects';
+import { AccountProvider } from '@/components/account/AccountProvider';
+import { useSessionState } from '@/hooks/useSession';
+import { useUser } from '@/hooks/useUser';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+function AccountNavigator(): ReactElement {
+  const { onboardingDone } = useUser();
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={onboardingDone}>
+        <Stack.Screen name="(tabs)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function AccountLayout(): ReactElement | null {
+  const { session } = useSessionState();
+  if (!session) {
+    return null;
+  }
+  // A sheet renders at BottomSheetModalProvider, so it sees only the providers above that.
+  return (
+    <AccountProvider key={session.token} session={session}>
+      <BottomSheetModalProvider>
+        <AccountEffects />
+        <AccountNavigator />
+      </BottomSheetModalProvider>
+    </AccountProvider>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+
+import type { Push } from '@/lib/push/push';
+
+export interface TokenStore {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+/** Files of the signed-in account. The cache is cleared whenever a session ends. */
+export interface FileCache {
+  /** Returns the file's local URI, or null if it is not cached. */
+  findFile(name: string): Promise<string | null>;
+  /** Returns the file's local URI. */
+  writeFile(name: string, content: Uint8Array<ArrayBuffer> | string): Promise<string>;
+  deleteFile(name: string): Promise<void>;
+  deleteAllFiles(): Promise<void>;
+}
+
+export interface Sharing {
+  /** Returns a JPEG of `view`, scaled to `size` in pixels. */
+  captureView(
+    view: View,
+    size: { width: number; height: number },
+  ): Promise<Uint8Array<ArrayBuffer>>;
+  shareFile(uri: string, mimeType: 'image/jpeg' | 'text/csv'): Promise<void>;
+}
+
+export interface DateTimeFieldProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange: (value: Date) => void;
+}
+
+/** What the operating system provides, and the browser preview replaces. */
+export interface DeviceServices {
+  tokenStore: TokenStore;
+  fileCache: FileCache;
+  sharing: Sharing;
+  push: Push;
+  DateTimeField: ComponentType<DateTimeFieldProps>;
+}
+
+/** Everything that an entry point passes to `registerApp`. */
+export interface Services extends DeviceServices {
+  apiUrl: string;
+}
