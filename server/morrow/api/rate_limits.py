@@ -27,6 +27,13 @@ class TooManyRequestsError(ApiError):
         self.headers = {"Retry-After": str(delay_seconds)}
 
 
+def remove_port(address: str) -> str:
+    """Some proxies append the source port, which differs with every connection."""
+    if address.startswith("["):
+        return address[1:].partition("]")[0]
+    return address.partition(":")[0] if address.count(":") == 1 else address
+
+
 def get_client_address() -> str:
     """Return the peer of the outermost trusted proxy; the client can forge earlier entries."""
     proxy_count = get_settings().trusted_proxy_count
@@ -34,7 +41,7 @@ def get_client_address() -> str:
     if proxy_count and forwarded_for:
         addresses = forwarded_for.split(",")
         if len(addresses) >= proxy_count:
-            return addresses[-proxy_count].strip()
+            return remove_port(addresses[-proxy_count].strip())
     return request.remote_addr or "unknown"
 
 

@@ -9,6 +9,7 @@ import jwt
 from pydantic import BaseModel, FilePath, ValidationError
 from redis import Redis, RedisError
 
+from morrow.billing.products import APPLICATION_ID
 from morrow.clock import get_now
 from morrow.push.models import Device
 from morrow.push.sender import PushMessage, RetryablePushError, UnregisteredTokenError
@@ -23,8 +24,6 @@ class ApnsSettings(EnvironmentSettings):
     apns_key_path: FilePath
     apns_key_id: str
     apns_team_id: str
-    # The app's bundle ID.
-    apns_topic: str
     apns_url: str = "https://api.push.apple.com"
     apns_sandbox_url: str = "https://api.sandbox.push.apple.com"
 
@@ -80,7 +79,7 @@ class ApnsSender:
         origin = self._settings.apns_sandbox_url if device.is_sandbox else self._settings.apns_url
         headers = {
             "authorization": f"bearer {self._get_provider_token(now)}",
-            "apns-topic": self._settings.apns_topic,
+            "apns-topic": APPLICATION_ID,
             "apns-push-type": "alert",
             "apns-priority": "10",
             "apns-expiration": str(int((now + PUSH_LIFETIME).timestamp())),

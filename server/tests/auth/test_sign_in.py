@@ -5,6 +5,7 @@ from unittest.mock import Mock
 
 import pytest
 from flask.testing import FlaskClient
+from pydantic import SecretStr
 from sqlalchemy import func, select, text, update
 from sqlalchemy.exc import IntegrityError
 
@@ -215,6 +216,14 @@ def test_stored_row_contains_neither_code_nor_email(client):
     row = db.session.execute(text("SELECT email_hash, code_hash FROM sign_in_codes")).one()
 
     assert [len(bytes.fromhex(value)) for value in row] == [32, 32]
+
+
+def test_stored_hashes_depend_on_the_secret_key(client, settings, monkeypatch):
+    request_code(client)
+    monkeypatch.setattr(settings, "secret_key", SecretStr("another-key-of-at-least-32-characters"))
+    request_code(client)
+
+    assert len(set(db.session.scalars(select(SignInCode.code_hash)))) == 2
 
 
 def test_mail_failure_returns_503(client, services):
