@@ -1,6 +1,5 @@
 import logging
-from collections.abc import Iterator
-from datetime import datetime
+from collections.abc import Sequence
 from uuid import UUID
 
 from celery import shared_task
@@ -13,30 +12,36 @@ from morrow.weeks.models import Week, WeekStatus
 
 logger = logging.getLogger(__name__)
 
-SCAN_BATCH_SIZE = 500
+# Users per transaction: enough to amortize the commit, few enough to hold their locks briefly.
+BATCH_SIZE = 20
 
 
-def iterate_due_user_ids(now: datetime) -> Iterator[UUID]:
-    """Page by `user_id`, so that memory is constant and a failing user is visited once."""
-    query = (
-        select(Week.user_id)
-        .where(Week.status == WeekStatus.OPEN, Week.ends_at <= now)
-        .order_by(Week.user_id)
-        .limit(SCAN_BATCH_SIZE)
-    )
-    user_ids = db.session.scalars(query).all()
-    while user_ids:
-        yield from user_ids
-        user_ids = db.session.scalars(query.where(Week.user_id > user_ids[-1])).all()
+def close_batch(user_ids: Sequence[UUID]) -> None:
+    """Close the users' due weeks in one transaction; after a failure, in one per user."""
+    try:
+        for user_id in user_ids:
+            close_due_weeks(user_id, get_now())
+        db.session.commit()
+    except Exception:
+        db.session.rollback()
+        if len(user_ids) == 1:
+            logger.exception("Closing due weeks failed for user_id=%s", user_ids[0])
+            return
+        for user_id in user_ids:
+            close_batch([user_id])
 
 
 @shared_task
 def close_all_due_weeks() -> None:
-    """Close due weeks in one transaction per user. A failed user is retried by the next run."""
-    for user_id in iterate_due_user_ids(get_now()):
-        try:
-            close_due_weeks(user_id, get_now())
-            db.session.commit()
-        except Exception:
-            db.session.rollback()
-            logger.exception("Closing due weeks failed for user_id=%s", user_id)
+    """Visit each user with a due week once. The next run retries a user who failed."""
+    # Ordering by `user_id` also gives concurrent scans one lock order, so they cannot deadlock.
+    query = (
+        select(Week.user_id)
+        .where(Week.status == WeekStatus.OPEN, Week.ends_at <= get_now())
+        .order_by(Week.user_id)
+        .limit(BATCH_SIZE)
+    )
+    user_ids = db.session.scalars(query).all()
+    while user_ids:
+        close_batch(user_ids)
+        user_ids = db.session.scalars(query.where(Week.user_id > user_ids[-1])).all()

@@ -95,7 +95,7 @@ def test_scan_leaves_a_later_timezone_open(app):
 
 
 def test_scan_continues_past_the_first_batch(app, monkeypatch):
-    monkeypatch.setattr(tasks, "SCAN_BATCH_SIZE", 2)
+    monkeypatch.setattr(tasks, "BATCH_SIZE", 2)
     users = [insert_user(now=MONDAY) for _ in range(5)]
 
     run_scan(NEXT_MONDAY)
