@@ -1,3 +1,4 @@
+import { createNativeBilling } from '@/lib/billing/nativeBilling';
 import { createPhoneServices } from '@/phoneServices';
 import { registerApp } from '@/registerApp';
 
@@ -6,4 +7,4 @@ if (!apiUrl) {
   throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
 }
 
-registerApp({ ...createPhoneServices(), apiUrl });
+registerApp({ ...createPhoneServices(), apiUrl, createBilling: createNativeBilling });

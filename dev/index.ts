@@ -1,7 +1,10 @@
 import type { DeviceServices } from '@/lib/services';
 import { registerApp } from '@/registerApp';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
+
+import { FakeStoreHost } from './billing/FakeStoreSheet';
+import { createFakeBilling } from './FakeBilling';
 
 const DEFAULT_API_PORT = 8000;
 
@@ -21,4 +24,5 @@ function createDeviceServices(): DeviceServices {
 }
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-registerApp({ ...createDeviceServices(), apiUrl: getApiUrl() });
+AppRegistry.setWrapperComponentProvider(() => FakeStoreHost);
+registerApp({ ...createDeviceServices(), apiUrl: getApiUrl(), createBilling: createFakeBilling });

@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
+import type { Session } from '@/lib/auth/sessionStore';
+import type { Billing } from '@/lib/billing/billing';
 import type { Push } from '@/lib/push/push';
 
 export interface TokenStore {
@@ -49,4 +51,5 @@ export interface DeviceServices {
 /** Everything that an entry point passes to `registerApp`. */
 export interface Services extends DeviceServices {
   apiUrl: string;
+  createBilling: (session: Session) => Billing;
 }

@@ -1,9 +1,13 @@
+import { createStoreBilling } from '@/lib/billing/storeBilling';
 import type { Services } from '@/lib/services';
+
+import { createFakeStoreModule } from './fakeStoreModule';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   let storedToken: string | null = null;
   return {
     apiUrl: '',
+    createBilling: (session) => createStoreBilling(createFakeStoreModule(), session),
     tokenStore: {
       readToken: async () => storedToken,
       writeToken: async (token) => {

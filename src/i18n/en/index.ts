@@ -1,4 +1,5 @@
 import { common, drift, habits, tabs, tiers, variants } from './common';
+import { paywall } from './paywall';
 import { consent } from './consent';
 
 export const en = {
@@ -6,6 +7,7 @@ export const en = {
   consent,
   drift,
   habits,
+  paywall,
   tabs,
   tiers,
   variants,

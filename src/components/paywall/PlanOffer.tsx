@@ -1,0 +1,52 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { useCheckout, useProducts } from '@/hooks/useBilling';
+import { useUser } from '@/hooks/useUser';
+import { translate } from '@/i18n';
+
+import { CheckoutNotice } from './CheckoutNotice';
+import { PaywallLinks } from './PaywallLinks';
+import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
+import { StoreUnavailable } from './StoreUnavailable';
+
+export function PlanOffer(): ReactElement {
+  const { consent, photo } = useUser();
+  const { data: products, isError, refetch } = useProducts();
+  const checkout = useCheckout();
+  const runningAction = checkout.isPending ? checkout.variables.type : null;
+  const status = checkout.data?.status;
+  const notice = status && status !== 'unlocked' && <CheckoutNotice problem={status} />;
+
+  return (
+    <>
+      {!(consent.aiPortraitGranted && photo) && (
+        <Notice
+          icon={ImageOff}
+          color="onBackgroundWarning"
+          message={translate('paywall.portraitsOff')}
+        />
+      )}
+      {products ? (
+        <PlanPicker
+          products={products}
+          notice={notice}
+          isPurchasing={runningAction === 'purchase'}
+          isDisabled={checkout.isPending}
+          onPurchase={(planId) => checkout.mutate({ type: 'purchase', planId })}
+        />
+      ) : (
+        <>
+          {isError ? <StoreUnavailable onRetry={() => refetch()} /> : <PlanPickerSkeleton />}
+          {notice}
+        </>
+      )}
+      <PaywallLinks
+        isRestoring={runningAction === 'restore'}
+        isRestoreDisabled={checkout.isPending}
+        onRestore={() => checkout.mutate({ type: 'restore' })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { cacheEntitlement } from '@/lib/billing/entitlementCache';
+
+import { useBilling } from './useBilling';
+
+/** Delivers purchases that complete outside the Paywall, or whose submission failed. */
+export function useTransactionSync(): void {
+  const billing = useBilling();
+  const queryClient = useQueryClient();
+  const { mutate: refreshEntitlement } = useMutation({
+    mutationFn: async () => cacheEntitlement(queryClient, await billing.getEntitlement()),
+  });
+
+  // As an always-stale query, the replay runs at launch, at sign-in, on foreground and on reconnect.
+  useQuery({
+    queryKey: ['transactionReplay'],
+    queryFn: async () => {
+      const wasAnyAccepted = await billing.replayTransactions();
+      if (wasAnyAccepted) {
+        refreshEntitlement();
+      }
+      return wasAnyAccepted;
+    },
+    staleTime: 0,
+    retry: false,
+    meta: { isVolatile: true },
+  });
+
+  useEffect(() => billing.watchTransactions(refreshEntitlement), [billing, refreshEntitlement]);
+}
