@@ -1,4 +1,7 @@
-"""Closed weeks as the API shows them, each read in one query that leaves out `figures`."""
+"""Closed weeks as the API shows them, each read in one query that leaves out `figures`.
+
+The queries select no entity, so they run on the connection and skip the ORM's loading.
+"""
 
 from datetime import date
 from uuid import UUID
@@ -41,7 +44,7 @@ def serialize_week(row: RowMapping) -> schemas.Week:
 
 def load_week(user_id: UUID, week_id: UUID) -> schemas.Week:
     parameters = {"user_id": user_id, "week_id": week_id}
-    row = db.session.execute(WEEK_QUERY, parameters).mappings().one_or_none()
+    row = db.session.connection().execute(WEEK_QUERY, parameters).mappings().one_or_none()
     if row is None:
         raise NotFoundError("Week")
     return serialize_week(row)
@@ -51,7 +54,7 @@ def load_week_page(user_id: UUID, cursor: date | None, limit: int) -> schemas.We
     """Return up to `limit` weeks that start before `cursor`, newest first."""
     # The extra row shows whether another page follows.
     parameters = {"user_id": user_id, "cursor": cursor or date.max, "row_count": limit + 1}
-    rows = db.session.execute(PAGE_QUERY, parameters).mappings().all()
+    rows = db.session.connection().execute(PAGE_QUERY, parameters).mappings().all()
     items = [serialize_week(row) for row in rows[:limit]]
     next_cursor = items[-1].start_date if len(rows) > limit else None
     return schemas.WeekPage(items=items, next_cursor=next_cursor)
