@@ -4,7 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.orm import joinedload
 
 from morrow.context import get_settings
 from morrow.database import db
@@ -17,6 +18,15 @@ from morrow.users.models import User
 from morrow.weeks.models import Week, WeekStatus
 
 BACKOFF_FACTOR = 2
+
+# One round trip, built once: it runs before and after every model call.
+RUNNING_ATTEMPT_QUERY = (
+    select(User, RenderJob)
+    .join(Week, Week.user_id == User.id)
+    .join(RenderJob, RenderJob.week_id == Week.id)
+    .where(RenderJob.attempt_id == bindparam("attempt_id"), RenderJob.status == JobStatus.RUNNING)
+    .options(joinedload(User.consent), joinedload(User.photo), joinedload(User.entitlement))
+)
 
 
 @dataclass(frozen=True)
@@ -52,12 +62,11 @@ def claim_attempt(attempt_id: UUID, now: datetime) -> Attempt | None:
 
 def lock_attempt(attempt: Attempt) -> tuple[User, RenderJob] | None:
     """Take the user lock. Return None if the attempt was cancelled or has ended."""
-    user = lock_user(attempt.user_id)
-    job = db.session.scalar(
-        select(RenderJob).filter_by(attempt_id=attempt.id, status=JobStatus.RUNNING)
-    )
-    if user is None or job is None:
+    lock_user(attempt.user_id)
+    row = db.session.execute(RUNNING_ATTEMPT_QUERY, {"attempt_id": attempt.id}).first()
+    if row is None:
         return None
+    user, job = row
     return user, job
 
 
