@@ -5,7 +5,10 @@ import { AppState } from 'react-native';
 /** Feeds `onlineManager` and `focusManager`, which the whole app reads and subscribes to. */
 export function trackConnectivity(apiUrl: string): void {
   // The default reachability URL belongs to a third party.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.ok,
+  });
 
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => {

@@ -15,6 +15,7 @@ function AccountNavigator(): ReactElement {
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={onboardingDone}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="deep-dive/[weekId]" />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack.Protected>
     </Stack>

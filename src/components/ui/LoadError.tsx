@@ -19,7 +19,7 @@ export function LoadError({ error, onRetry }: LoadErrorProps): ReactElement {
     <StatusMessage
       icon={CloudOff}
       title={translate('common.loadFailedTitle')}
-      message={error ? describeError(error) : translate('common.networkError')}
+      message={describeError(error)}
     >
       <Button label={translate('common.retry')} icon={RefreshCw} onPress={() => onRetry()} />
     </StatusMessage>

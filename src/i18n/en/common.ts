@@ -42,3 +42,9 @@ export const drift = {
   toward_worst: 'Toward Worst',
   noData: 'No data this week',
 };
+
+export const countdown = {
+  days: '%{days}d %{hours}h',
+  hours: '%{hours}h %{minutes}m',
+  minutes: '%{minutes}m',
+};

@@ -23,7 +23,9 @@ export function isTransientError(error: unknown): boolean {
   return status === undefined || status === 408 || status === 429 || status >= 500;
 }
 
-/** Returns the message for a failure that a screen has no specific message for. */
+/** Returns a general message. `error` is null for a query that is paused while offline. */
 export function describeError(error: unknown): string {
-  return translate(isNetworkError(error) ? 'common.networkError' : 'common.unexpectedError');
+  return translate(
+    error === null || isNetworkError(error) ? 'common.networkError' : 'common.unexpectedError',
+  );
 }
