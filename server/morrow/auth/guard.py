@@ -1,15 +1,31 @@
 """Bearer authentication of routes, and access to the authenticated user."""
 
 from apiflask import HTTPTokenAuth
+from flask import request
 
+from morrow.api.errors import build_error_response
 from morrow.auth.models import AuthSession
-from morrow.auth.tokens import AccountDeletedError, InvalidTokenError, authenticate_token
+from morrow.auth.tokens import (
+    AccountDeletedError,
+    InvalidTokenError,
+    TokenClaims,
+    authenticate_token,
+    decode_token,
+)
 from morrow.database import db
 from morrow.users.locking import lock_user
 from morrow.users.models import User
 
 token_auth = HTTPTokenAuth()
 token_auth.verify_token(authenticate_token)
+token_auth.error_processor(lambda error: build_error_response(InvalidTokenError()))
+
+
+def get_token_claims() -> TokenClaims:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise InvalidTokenError
+    return decode_token(authorization.token)
 
 
 def get_current_session() -> AuthSession:

@@ -1,5 +1,6 @@
 """Session tokens: a JWT that names a revocable `AuthSession` row."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
@@ -27,6 +28,12 @@ class AccountDeletedError(ApiError):
         super().__init__(HTTPStatus.UNAUTHORIZED, "account_deleted", message)
 
 
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    auth_session_id: UUID
+
+
 def load_signing_key() -> jwt.Key:
     return jwt.Key.load(get_settings().secret_key.get_secret_value(), "HS256")
 
@@ -39,15 +46,25 @@ def issue_token(user: User, now: datetime) -> str:
     return jwt.encode(claims, load_signing_key())
 
 
-def authenticate_token(token: str) -> AuthSession:
+def decode_token(token: str) -> TokenClaims:
+    """Check signature and expiry. The caller must still check that the session exists."""
     try:
         claims = jwt.decode(token, load_signing_key())
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
+    return TokenClaims(user_id=UUID(claims["sub"]), auth_session_id=UUID(claims["jti"]))
 
-    auth_session = db.session.get(AuthSession, UUID(claims["jti"]))
-    if auth_session is not None:
-        return auth_session
-    if db.session.get(User, UUID(claims["sub"])) is None:
-        raise AccountDeletedError
-    raise InvalidTokenError
+
+def build_revocation_error(claims: TokenClaims) -> ApiError:
+    """Tell a deleted account from a sign-out, for a token whose session no longer exists."""
+    if db.session.get(User, claims.user_id) is None:
+        return AccountDeletedError()
+    return InvalidTokenError()
+
+
+def authenticate_token(token: str) -> AuthSession:
+    claims = decode_token(token)
+    auth_session = db.session.get(AuthSession, claims.auth_session_id)
+    if auth_session is None:
+        raise build_revocation_error(claims)
+    return auth_session

@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint, EmptySchema
 
-from morrow.auth.guard import get_current_session, get_current_user, lock_current_user, token_auth
+from morrow.auth.guard import get_current_user, get_token_claims, lock_current_user, token_auth
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.users import schemas
@@ -12,10 +12,11 @@ blueprint = APIBlueprint("users", __name__)
 
 
 @blueprint.get("/me")
-@blueprint.auth_required(token_auth)
+@blueprint.doc(security=token_auth.name)
 @blueprint.output(schemas.User)
 def get_me() -> schemas.User:
-    return load_profile(get_current_session().user_id, get_now())
+    # `load_profile` authenticates, so `auth_required` would only add a query.
+    return load_profile(get_token_claims(), get_now())
 
 
 @blueprint.patch("/me")
@@ -26,7 +27,7 @@ def update_me(json_data: schemas.UserPatch) -> schemas.User:
     user = lock_current_user()
     apply_patch(user, json_data)
     db.session.commit()
-    return load_profile(user.id, get_now())
+    return load_profile(get_token_claims(), get_now())
 
 
 @blueprint.delete("/me")
@@ -50,7 +51,7 @@ def set_consent(json_data: schemas.ConsentInput) -> schemas.User:
     else:
         revoke_consent(user, now)
     db.session.commit()
-    return load_profile(user.id, now)
+    return load_profile(get_token_claims(), now)
 
 
 @blueprint.put("/targets")
@@ -61,4 +62,4 @@ def set_targets(json_data: schemas.HabitTargets) -> schemas.User:
     user = lock_current_user()
     apply_targets(user, json_data)
     db.session.commit()
-    return load_profile(user.id, get_now())
+    return load_profile(get_token_claims(), get_now())

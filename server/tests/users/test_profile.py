@@ -46,7 +46,7 @@ def test_current_week_is_the_open_week(client):
     assert profile["currentWeek"]["startDate"] > closed_week.start_date.isoformat()
 
 
-def test_profile_takes_one_query_after_authentication(client, headers):
+def test_profile_takes_one_query_including_authentication(client, headers):
     statements = []
 
     def record_statement(connection, cursor, statement, *arguments):
@@ -56,7 +56,7 @@ def test_profile_takes_one_query_after_authentication(client, headers):
     client.get("/me", headers=headers)
     event.remove(db.engine, "before_cursor_execute", record_statement)
 
-    assert len(statements) == 2
+    assert len(statements) == 1
 
 
 @pytest.mark.parametrize(
