@@ -9,8 +9,10 @@ export const browserSharing: Sharing = {
     if (!(view instanceof HTMLElement)) {
       throw new TypeError('view must be an HTMLElement in the browser preview.');
     }
-    const scale = size.width / view.offsetWidth;
-    const blob = await domToBlob(view, { type: 'image/jpeg', scale });
+    // The default size is the bounding box, which an ancestor's transform shrinks.
+    const { offsetWidth: width, offsetHeight: height } = view;
+    const scale = size.width / width;
+    const blob = await domToBlob(view, { type: 'image/jpeg', width, height, scale });
     return new Uint8Array(await blob.arrayBuffer());
   },
 

@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { IMAGES_KEY } from '@/lib/api/queryKeys';
 import { loadImage } from '@/lib/files/images';
 import type { RemoteImage } from '@/lib/files/images';
 
@@ -16,7 +17,7 @@ export function useImageQueryFactory(): ImageQueryFactory {
   const { fileCache } = useServices();
   return useCallback(
     (image) => ({
-      queryKey: ['images', image?.fileName],
+      queryKey: [...IMAGES_KEY, image?.fileName],
       queryFn: image ? () => loadImage(image, session, fileCache) : skipToken,
       staleTime: Infinity,
       networkMode: 'offlineFirst',

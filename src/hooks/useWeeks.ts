@@ -3,7 +3,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 
 import { listWeeks } from '@/lib/api/generated';
 import type { Week, WeekPage } from '@/lib/api/generated';
-import { WEEKS_KEY } from '@/lib/api/queryKeys';
+import { WEEK_LIST_KEY } from '@/lib/api/queryKeys';
 
 import { useSession } from './useSession';
 
@@ -15,7 +15,7 @@ function flattenPages(data: InfiniteData<WeekPage>): Week[] {
 export function useWeeks(): UseInfiniteQueryResult<Week[]> {
   const { client } = useSession();
   return useInfiniteQuery({
-    queryKey: [...WEEKS_KEY, 'list'],
+    queryKey: WEEK_LIST_KEY,
     queryFn: async ({ pageParam }: { pageParam: string | null }) =>
       (await listWeeks({ client, query: { cursor: pageParam } })).data,
     initialPageParam: null,

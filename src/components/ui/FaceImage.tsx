@@ -18,6 +18,8 @@ interface FaceImageProps {
   completeness?: number;
   /** Omit it where a labelled parent describes the image. */
   label?: string;
+  /** Called once the image is fully visible; passing it turns the fade off. */
+  onDisplay?: () => void;
 }
 
 /** A photo or portrait that fills its parent; a silhouette until the file is available. */
@@ -26,6 +28,7 @@ export function FaceImage({
   width,
   completeness = 1,
   label = '',
+  onDisplay,
 }: FaceImageProps): ReactElement {
   const uri = useCachedImage(image);
   const isMotionReduced = useReducedMotion();
@@ -40,7 +43,8 @@ export function FaceImage({
       blurRadius={computeBlurRadius(completeness, width, image.sizePx)}
       // The file cache is the only copy on disk, so deleting from it deletes the image.
       cachePolicy="memory"
-      transition={isMotionReduced ? 0 : DURATION_MS.normal}
+      transition={isMotionReduced || onDisplay ? 0 : DURATION_MS.normal}
+      onDisplay={onDisplay}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,5 +1,5 @@
 import { getPhoto, getPortraitImage } from '@/lib/api/generated';
-import type { BaselinePhoto, Portrait } from '@/lib/api/generated';
+import type { BaselinePhoto, ImageSize, Portrait } from '@/lib/api/generated';
 import type { Client } from '@/lib/api/generated/client';
 import type { Session } from '@/lib/auth/sessionStore';
 import type { FileCache } from '@/lib/services';
@@ -22,9 +22,13 @@ export function getPhotoImage(photo: BaselinePhoto): RemoteImage {
   };
 }
 
-function describePortrait(id: string, size: 'full' | 'thumbnail', sizePx: number): RemoteImage {
+export function getPortraitFileName(id: string, size: ImageSize): string {
+  return `portrait-${id}-${size}.jpg`;
+}
+
+function describePortrait(id: string, size: ImageSize, sizePx: number): RemoteImage {
   return {
-    fileName: `portrait-${id}-${size}.jpg`,
+    fileName: getPortraitFileName(id, size),
     sizePx,
     download: (client) =>
       getPortraitImage({
