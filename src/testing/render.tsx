@@ -2,6 +2,8 @@ import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { AccountProvider } from '@/components/account/AccountProvider';
+import { LogEntrySheetProvider } from '@/components/logEntry/LogEntrySheetProvider';
+import { LogProvider } from '@/components/logs/LogProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { ServicesContext } from '@/hooks/useServices';
 import { SessionStoreContext, useSessionState } from '@/hooks/useSession';
@@ -21,7 +23,15 @@ interface RenderOptions {
 
 function SignedIn({ children }: { children: ReactElement }) {
   const { session } = useSessionState();
-  return session && <AccountProvider session={session}>{children}</AccountProvider>;
+  return (
+    session && (
+      <AccountProvider session={session}>
+        <LogProvider>
+          <LogEntrySheetProvider>{children}</LogEntrySheetProvider>
+        </LogProvider>
+      </AccountProvider>
+    )
+  );
 }
 
 /** Renders `element` under the app's real providers. Query it with `findBy*`. */

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 
 import { AccountEffects } from '@/components/account/AccountEffects';
 import { AccountProvider } from '@/components/account/AccountProvider';
+import { LogEntrySheetProvider } from '@/components/logEntry/LogEntrySheetProvider';
+import { LogProvider } from '@/components/logs/LogProvider';
 import { useSessionState } from '@/hooks/useSession';
 import { useUser } from '@/hooks/useUser';
 
@@ -30,10 +32,14 @@ export default function AccountLayout(): ReactElement | null {
   // A sheet renders at BottomSheetModalProvider, so it sees only the providers above that.
   return (
     <AccountProvider key={session.token} session={session}>
-      <BottomSheetModalProvider>
-        <AccountEffects />
-        <AccountNavigator />
-      </BottomSheetModalProvider>
+      <LogProvider>
+        <BottomSheetModalProvider>
+          <AccountEffects />
+          <LogEntrySheetProvider>
+            <AccountNavigator />
+          </LogEntrySheetProvider>
+        </BottomSheetModalProvider>
+      </LogProvider>
     </AccountProvider>
   );
 }

@@ -1,21 +1,33 @@
 import { common, countdown, drift, habits, tabs, tiers, variants } from './common';
 import { consent } from './consent';
+import { crash } from './crash';
 import { deepDive } from './deepDive';
 import { history } from './history';
+import { onboarding } from './onboarding';
+import { logEntry } from './logEntry';
 import { paywall } from './paywall';
+import { photo } from './photo';
 import { reveal } from './reveal';
+import { signIn } from './signIn';
+import { welcome } from './welcome';
 
 export const en = {
-  reveal,
   common,
-  countdown,
-  deepDive,
-  history,
   consent,
+  countdown,
+  crash,
+  deepDive,
   drift,
   habits,
+  logEntry,
+  history,
+  onboarding,
   paywall,
+  photo,
+  reveal,
+  signIn,
   tabs,
   tiers,
   variants,
+  welcome,
 };
