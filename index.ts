@@ -1,4 +1,6 @@
 import { createNativeBilling } from '@/lib/billing/nativeBilling';
+import { expoPush } from '@/lib/push/expoPush';
+import { expoReminders } from '@/lib/reminders/expoReminders';
 import { createPhoneServices } from '@/phoneServices';
 import { registerApp } from '@/registerApp';
 
@@ -7,4 +9,10 @@ if (!apiUrl) {
   throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
 }
 
-registerApp({ ...createPhoneServices(), apiUrl, createBilling: createNativeBilling });
+registerApp({
+  ...createPhoneServices(),
+  apiUrl,
+  push: expoPush,
+  reminders: expoReminders,
+  createBilling: createNativeBilling,
+});

@@ -3,8 +3,9 @@ import { registerApp } from '@/registerApp';
 import Constants from 'expo-constants';
 import { AppRegistry, Platform } from 'react-native';
 
-import { FakeStoreHost } from './billing/FakeStoreSheet';
+import { DevOverlays } from './DevOverlays';
 import { createFakeBilling } from './FakeBilling';
+import { createNotificationServices } from './push/notificationServices';
 
 const DEFAULT_API_PORT = 8000;
 
@@ -24,5 +25,13 @@ function createDeviceServices(): DeviceServices {
 }
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-AppRegistry.setWrapperComponentProvider(() => FakeStoreHost);
-registerApp({ ...createDeviceServices(), apiUrl: getApiUrl(), createBilling: createFakeBilling });
+const apiUrl = getApiUrl();
+const deviceServices = createDeviceServices();
+
+AppRegistry.setWrapperComponentProvider(() => DevOverlays);
+registerApp({
+  ...deviceServices,
+  ...createNotificationServices(apiUrl, deviceServices.tokenStore),
+  apiUrl,
+  createBilling: createFakeBilling,
+});

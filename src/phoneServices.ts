@@ -2,7 +2,6 @@ import { NativeDateTimeField } from '@/components/ui/NativeDateTimeField';
 import { secureTokenStore } from '@/lib/auth/secureTokenStore';
 import { diskFileCache } from '@/lib/files/diskFileCache';
 import { nativeSharing } from '@/lib/files/nativeSharing';
-import { expoPush } from '@/lib/push/expoPush';
 import type { DeviceServices } from '@/lib/services';
 
 export function createPhoneServices(): DeviceServices {
@@ -10,7 +9,6 @@ export function createPhoneServices(): DeviceServices {
     tokenStore: secureTokenStore,
     fileCache: diskFileCache,
     sharing: nativeSharing,
-    push: expoPush,
     DateTimeField: NativeDateTimeField,
   };
 }

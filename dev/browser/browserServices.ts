@@ -3,7 +3,6 @@ import { TextInput } from 'react-native';
 
 import { BrowserDateTimeField } from './BrowserDateTimeField';
 import { browserFileCache } from './browserFileCache';
-import { browserPush } from './browserPush';
 import { browserSharing } from './browserSharing';
 import { browserTokenStore } from './browserTokenStore';
 
@@ -15,7 +14,6 @@ export function createBrowserServices(): DeviceServices {
     tokenStore: browserTokenStore,
     fileCache: browserFileCache,
     sharing: browserSharing,
-    push: browserPush,
     DateTimeField: BrowserDateTimeField,
   };
 }

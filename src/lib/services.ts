@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 import type { Session } from '@/lib/auth/sessionStore';
 import type { Billing } from '@/lib/billing/billing';
 import type { Push } from '@/lib/push/push';
+import type { Reminders } from '@/lib/reminders/reminders';
 
 export interface TokenStore {
   readToken(): Promise<string | null>;
@@ -44,12 +45,13 @@ export interface DeviceServices {
   tokenStore: TokenStore;
   fileCache: FileCache;
   sharing: Sharing;
-  push: Push;
   DateTimeField: ComponentType<DateTimeFieldProps>;
 }
 
 /** Everything that an entry point passes to `registerApp`. */
 export interface Services extends DeviceServices {
   apiUrl: string;
+  push: Push;
+  reminders: Reminders;
   createBilling: (session: Session) => Billing;
 }

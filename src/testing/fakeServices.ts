@@ -31,7 +31,12 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       getPermission: jest.fn(async () => 'granted'),
       requestPermission: jest.fn(async () => 'granted'),
       getToken: jest.fn(async () => ({ token: 'device', platform: 'ios', isSandbox: false })),
+      onTokenChange: jest.fn(() => jest.fn()),
       onReceive: jest.fn(() => jest.fn()),
+    },
+    reminders: {
+      replaceAll: jest.fn(async () => undefined),
+      clearAll: jest.fn(async () => undefined),
     },
     DateTimeField: () => null,
     ...overrides,

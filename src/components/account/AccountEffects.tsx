@@ -1,3 +1,7 @@
+import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
+import { usePhotoFileCleanup } from '@/hooks/usePhotoFileCleanup';
+import { usePushEvents } from '@/hooks/usePushEvents';
+import { useReminderSchedule } from '@/hooks/useReminderSchedule';
 import { useTimezoneSync } from '@/hooks/useTimezoneSync';
 import { useTransactionSync } from '@/hooks/useTransactionSync';
 import { useWeekEvents } from '@/hooks/useWeekEvents';
@@ -7,5 +11,9 @@ export function AccountEffects(): null {
   useWeekEvents();
   useTimezoneSync();
   useTransactionSync();
+  useDeviceRegistration();
+  usePushEvents();
+  useReminderSchedule();
+  usePhotoFileCleanup();
   return null;
 }

@@ -3,8 +3,9 @@ import { consent } from './consent';
 import { crash } from './crash';
 import { deepDive } from './deepDive';
 import { history } from './history';
-import { onboarding } from './onboarding';
 import { logEntry } from './logEntry';
+import { notifications } from './notifications';
+import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { photo } from './photo';
 import { reveal } from './reveal';
@@ -21,6 +22,7 @@ export const en = {
   habits,
   logEntry,
   history,
+  notifications,
   onboarding,
   paywall,
   photo,

@@ -58,6 +58,17 @@ test('ending a session deletes cached images', async () => {
   expect(services.fileCache.deleteAllFiles).toHaveBeenCalled();
 });
 
+test.each(['signedOut', 'expired', 'accountDeleted'])(
+  'a session that ends as %s clears reminders and delivered notifications',
+  async (reason) => {
+    const { session, services } = await signIn();
+
+    await session.end(reason);
+
+    expect(services.reminders.clearAll).toHaveBeenCalled();
+  },
+);
+
 test('a 401 for an earlier session does not end the current one', async () => {
   const { session, store } = await signIn();
   await store.getState().startSession(buildToken('b'));

@@ -30,7 +30,7 @@ export interface SessionState {
 
 /** Only a 401 or the user ends a session; a network error never does. */
 export function createSessionStore(services: Services): StoreApi<SessionState> {
-  const { apiUrl, tokenStore, fileCache } = services;
+  const { apiUrl, tokenStore, fileCache, reminders } = services;
 
   return createStore<SessionState>((set, get) => {
     function createSession(token: string): Session {
@@ -45,6 +45,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
         await Promise.all([
           tokenStore.deleteToken(),
           fileCache.deleteAllFiles(),
+          reminders.clearAll(),
           reason === 'expired' ? deleteCachedData(accountId) : deleteAllAccountData(accountId),
         ]);
       }

@@ -13,6 +13,8 @@ export interface Push {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   getToken(): Promise<DeviceInput>;
-  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
+  /** May also report an unchanged token. Returns a function that unsubscribes. */
+  onTokenChange(listener: (device: DeviceInput) => void): () => void;
+  /** Also reports the tap that launched the app, once. Returns a function that unsubscribes. */
   onReceive(listener: (event: PushEvent) => void): () => void;
 }
