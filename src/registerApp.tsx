@@ -2,20 +2,26 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CrashBoundary } from '@/components/crash/CrashBoundary';
 import { ServicesContext } from '@/hooks/useServices';
 import { trackConnectivity } from '@/lib/connectivity';
+import { createCrashReporter, installGlobalErrorHandler } from '@/lib/crash/crashReporter';
 import type { Services } from '@/lib/services';
 
 const routes = require.context('./app');
 
 export function registerApp(services: Services): void {
+  const reportError = createCrashReporter(services.apiUrl);
+  installGlobalErrorHandler(reportError);
   trackConnectivity(services.apiUrl);
 
   function App(): ReactElement {
     return (
-      <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
-      </ServicesContext>
+      <CrashBoundary reportError={reportError}>
+        <ServicesContext value={services}>
+          <ExpoRoot context={routes} />
+        </ServicesContext>
+      </CrashBoundary>
     );
   }
 

@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { BrowserDateTimeField } from './BrowserDateTimeField';
 import { browserFileCache } from './browserFileCache';
+import { browserSelfieFiles } from './browserSelfieFiles';
 import { browserSharing } from './browserSharing';
 import { browserTokenStore } from './browserTokenStore';
 
@@ -13,6 +14,7 @@ export function createBrowserServices(): DeviceServices {
   return {
     tokenStore: browserTokenStore,
     fileCache: browserFileCache,
+    selfieFiles: browserSelfieFiles,
     sharing: browserSharing,
     DateTimeField: BrowserDateTimeField,
   };

@@ -35,6 +35,7 @@ function RootNavigator(): ReactElement | null {
       </Stack.Protected>
       <Stack.Protected guard={session === null}>
         <Stack.Screen name="welcome" />
+        <Stack.Screen name="sign-in" />
       </Stack.Protected>
     </Stack>
   );

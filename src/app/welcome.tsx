@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Logo } from '@/components/ui/Logo';
-import { Screen } from '@/components/ui/Screen';
+import { WelcomeScreen } from '@/components/welcome/WelcomeScreen';
 
 export default function WelcomeRoute(): ReactElement {
-  return (
-    <Screen>
-      <Logo />
-    </Screen>
-  );
+  return <WelcomeScreen />;
 }

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While mounted, Android's back button calls `onBack` instead of navigating. */
-export function useBackHandler(onBack: () => void): void {
+/** While mounted, Android's back button calls `onBack` instead of navigating, unless it is null. */
+export function useBackHandler(onBack: (() => void) | null): void {
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !onBack) {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -11,7 +11,7 @@ interface NotificationPermission {
   /** Undefined until the system has answered. */
   status: PermissionStatus | undefined;
   /** Shows the system prompt, or opens the system settings once the prompt is blocked. */
-  requestPermission: () => Promise<void>;
+  requestPermission: () => Promise<PermissionStatus>;
 }
 
 export function useNotificationPermission(): NotificationPermission {
@@ -25,12 +25,14 @@ export function useNotificationPermission(): NotificationPermission {
     meta: { isVolatile: true },
   });
 
-  async function requestPermission(): Promise<void> {
+  async function requestPermission(): Promise<PermissionStatus> {
     if (status === 'blocked') {
       await Linking.openSettings();
-    } else {
-      queryClient.setQueryData(PERMISSION_KEY, await push.requestPermission());
+      return status;
     }
+    const newStatus = await push.requestPermission();
+    queryClient.setQueryData(PERMISSION_KEY, newStatus);
+    return newStatus;
   }
 
   return { status, requestPermission };

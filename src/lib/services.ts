@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
+import type { PhotoUpload } from '@/lib/api/generated';
 import type { Session } from '@/lib/auth/sessionStore';
 import type { Billing } from '@/lib/billing/billing';
 import type { Push } from '@/lib/push/push';
@@ -19,6 +20,13 @@ export interface FileCache {
   /** Returns the file's local URI. */
   writeFile(name: string, content: Uint8Array<ArrayBuffer> | string): Promise<string>;
   deleteFile(name: string): Promise<void>;
+  deleteAllFiles(): Promise<void>;
+}
+
+/** The files that the camera, the picker and the image manipulator write. */
+export interface SelfieFiles {
+  /** Returns the options of `uploadPhoto` that send the JPEG at `uri`. */
+  createUploadOptions(uri: string): Promise<{ body: PhotoUpload; bodySerializer?: () => unknown }>;
   deleteAllFiles(): Promise<void>;
 }
 
@@ -44,6 +52,7 @@ export interface DateTimeFieldProps {
 export interface DeviceServices {
   tokenStore: TokenStore;
   fileCache: FileCache;
+  selfieFiles: SelfieFiles;
   sharing: Sharing;
   DateTimeField: ComponentType<DateTimeFieldProps>;
 }

@@ -23,6 +23,10 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
       deleteFile: jest.fn(async () => undefined),
       deleteAllFiles: jest.fn(async () => undefined),
     },
+    selfieFiles: {
+      createUploadOptions: jest.fn(async () => ({ body: { photo: new Blob() } })),
+      deleteAllFiles: jest.fn(async () => undefined),
+    },
     sharing: {
       captureView: jest.fn(async () => new Uint8Array([0xff, 0xd8, 0xff, 0xd9])),
       shareFile: jest.fn(async () => undefined),

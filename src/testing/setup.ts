@@ -30,6 +30,7 @@ jest.mock('expo-router', () => ({
     navigate: jest.fn(),
     replace: jest.fn(),
     back: jest.fn(),
+    dismissTo: jest.fn(),
     canDismiss: jest.fn(),
     dismissAll: jest.fn(),
   },

@@ -19,6 +19,10 @@ function AccountNavigator(): ReactElement {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="deep-dive/[weekId]" />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="photo" options={{ animation: 'slide_from_bottom' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={!onboardingDone}>
+        <Stack.Screen name="onboarding/index" />
       </Stack.Protected>
     </Stack>
   );

@@ -44,7 +44,7 @@ function Handle(): ReactElement {
 export function Sheet({ onClose, isRequired = false, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
-  useBackHandler(onClose);
+  useBackHandler(isRequired ? null : onClose);
   useEffect(() => modalRef.current?.present(), []);
 
   function handleDismiss(): void {

@@ -4,6 +4,8 @@ import { Image } from 'expo-image';
 import type { FileCache } from '@/lib/services';
 
 const ACCOUNT_DIRECTORY_NAME = 'account';
+/** The output directories of the camera, the picker and the manipulator, on both platforms. */
+const SELFIE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
 function getFile(name: string): File {
   return new File(Paths.cache, ACCOUNT_DIRECTORY_NAME, name);
@@ -12,6 +14,12 @@ function getFile(name: string): File {
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
+  }
+}
+
+export async function deleteSelfieDirectories(): Promise<void> {
+  for (const name of SELFIE_DIRECTORY_NAMES) {
+    deleteIfPresent(new Directory(Paths.cache, name));
   }
 }
 
@@ -33,10 +41,8 @@ export const diskFileCache: FileCache = {
   },
 
   async deleteAllFiles() {
-    // The camera, the picker and the image manipulator leave selfies in these directories.
-    for (const name of [ACCOUNT_DIRECTORY_NAME, 'Camera', 'ImagePicker', 'ImageManipulator']) {
-      deleteIfPresent(new Directory(Paths.cache, name));
-    }
+    deleteIfPresent(new Directory(Paths.cache, ACCOUNT_DIRECTORY_NAME));
+    await deleteSelfieDirectories();
     await Image.clearMemoryCache();
   },
 };

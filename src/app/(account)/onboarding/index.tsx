@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
+
+export default function OnboardingRoute(): ReactElement {
+  return <OnboardingScreen />;
+}

@@ -1,0 +1,51 @@
+export const photo = {
+  takeSelfie: 'Take a selfie',
+  chooseFromLibrary: 'Choose from library',
+  opening: 'Opening…',
+  saved: 'Photo saved. Your next portrait starts from it.',
+  source: {
+    title: 'Start with today',
+    message: 'Every portrait begins with one photo. Face the camera in soft light, just you.',
+  },
+  camera: {
+    title: 'Look in the mirror',
+    message: 'Line your face up with the arch.',
+    shutter: 'Take photo',
+  },
+  cameraDenied: {
+    title: 'The camera is off',
+    message: 'No problem: a photo from your library works just as well.',
+    blockedMessage:
+      'Choose a photo from your library, or allow the camera for Morrow in your phone’s settings.',
+    allow: 'Allow camera',
+  },
+  crop: {
+    title: 'Looks like you?',
+    message: 'Drag and pinch until your face fills the\u00A0mirror.',
+    preview: 'Your photo, framed by the arch',
+    privacy: 'Location data is removed. You can replace or delete this photo any time.',
+    submit: 'Use this photo',
+    uploading: 'Uploading…',
+    retake: 'Retake',
+    chooseAnother: 'Choose another',
+    showControls: 'Adjust with buttons',
+    hideControls: 'Hide buttons',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    moveLeft: 'Move left',
+    moveRight: 'Move right',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+  },
+  errors: {
+    unreadable: 'We couldn’t open that photo. Try another one.',
+    cameraFailed: 'The camera isn’t working right now. Try again, or choose from your library.',
+    noFace: 'We couldn’t find a face. Zoom in on yours, or try a brighter photo.',
+    tooLarge: 'That photo is too large. Try another one, up to 5 MB.',
+    unsupportedFormat: 'We can’t use that kind of file. Try another photo.',
+    corrupt: 'That photo arrived damaged. Try again, or use another one.',
+    consentRequired: 'AI portraits are off. Turn them on in Settings, then add your photo.',
+    uploadFailed:
+      'The upload didn’t finish. Your photo is still here: check your connection and retry.',
+  },
+};
