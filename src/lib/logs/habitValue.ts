@@ -10,10 +10,11 @@ export type ParsedValue = { value: number; error: null } | { value: null; error:
 /** Arabic, Persian, Devanagari, Bengali, Thai, Myanmar and fullwidth digits follow these. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
 const DIGIT_COUNT = 10;
-const SEPARATOR_PATTERN = /[,٫٬'’\s]/g;
+const COMMA_PATTERN = /[,٫]/g;
+const GROUP_SEPARATOR_PATTERN = /[٬'’\s]/g;
 const DIRECTION_MARK_PATTERN = /[\u061c\u200e\u200f]/g;
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}(\.\d{3})+$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([. ]\d{3})+$/;
 
 function toAsciiDigit(character: string): string {
   const codePoint = character.charCodeAt(0);
@@ -23,11 +24,12 @@ function toAsciiDigit(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
-/** Returns `text` with ASCII digits, and with a point for every kind of separator. */
+/** Returns `text` with ASCII digits, a point for a comma, and a space for a group separator. */
 function normalizeNumberText(text: string): string {
   return Array.from(text.replace(DIRECTION_MARK_PATTERN, '').trim(), toAsciiDigit)
     .join('')
-    .replace(SEPARATOR_PATTERN, '.');
+    .replace(COMMA_PATTERN, '.')
+    .replace(GROUP_SEPARATOR_PATTERN, ' ');
 }
 
 export function allowsFraction(habit: HabitType): boolean {
@@ -35,13 +37,13 @@ export function allowsFraction(habit: HabitType): boolean {
 }
 
 /**
- * Keypads and locales disagree on separators, so the habit decides: in hours a separator marks
- * a fraction, and in minutes or millilitres it groups thousands.
+ * Keypads and locales disagree on separators, so the habit decides: in hours a point or comma
+ * marks a fraction, and in minutes or millilitres it groups thousands.
  */
 function toDecimalText(habit: HabitType, text: string): string {
   const normalized = normalizeNumberText(text);
   const isGrouped = !allowsFraction(habit) && GROUPED_INTEGER_PATTERN.test(normalized);
-  return isGrouped ? normalized.replaceAll('.', '') : normalized;
+  return isGrouped ? normalized.replace(/\D/g, '') : normalized;
 }
 
 /** `error` is the message to show beside the field. */
