@@ -43,10 +43,12 @@ def insert_late_logs(user: User, logs: list[HabitLogInput], now: datetime) -> No
     """
     for index, log in enumerate(logs):
         context = load_write_context(user.id, log)
-        live_ids = [version.id for version in context.versions if not version.is_deleted]
-        if log.id in live_ids:
-            continue
-        if live_ids:
+        live_logs = {version.id: version for version in context.versions if not version.is_deleted}
+        if stored := live_logs.get(log.id):
+            if (stored.date, stored.type, stored.value) == (log.date, log.type, log.value):
+                continue
+            raise InvalidFieldsError({f"logs.{index}.id": f"{log.id} is the ID of another log"})
+        if live_logs:
             raise InvalidFieldsError({f"logs.{index}.date": f"{log.date} already has a sleep log"})
         # The server's stamp outranks writes that devices made before the close.
         stamped_log = log.model_copy(update={"updated_at": now})

@@ -5,6 +5,7 @@ import pytest
 
 from morrow.clock import get_now
 from morrow.database import db
+from tests.factories import insert_log
 from tests.rendering.helpers import (
     build_model_errors,
     get_error,
@@ -170,3 +171,9 @@ def test_two_entries_for_one_habit_day_are_rejected(week, pro_api):
     logs = [build_log(week, habit="water"), build_log(week, habit="water")]
 
     assert list(pro_api.request_revision(week, logs).json["fields"]) == ["logs.1.date"]
+
+
+def test_entry_with_the_id_of_another_log_is_rejected(week, pro_user, pro_api):
+    log = build_log(week) | {"id": str(insert_log(pro_user).id)}
+
+    assert list(pro_api.request_revision(week, [log]).json["fields"]) == ["logs.0.id"]
