@@ -15,17 +15,23 @@ from morrow.users.locking import lock_user
 PURCHASES_LOCK_KEY = 1
 
 
-def lock_purchase(store: Store, store_key: str) -> Purchase | None:
-    """Load a purchase and lock its owner, under a lock that serializes all purchase writes.
+def lock_owners(store: Store, store_keys: list[str | None], other_ids: list[UUID | None]) -> None:
+    """Serialize all purchase writes, then lock the owners of `store_keys` and `other_ids`.
 
-    A write may lock several users, which could deadlock without that common lock. Take it
-    before any user lock, and never call a store while holding it.
+    Users are locked in ID order, as in closing a batch of weeks, so the two cannot deadlock.
+    Call it before taking any user lock, and never call a store while holding its locks.
     """
     db.session.execute(select(func.pg_advisory_xact_lock(PURCHASES_LOCK_KEY)))
-    purchase = db.session.get(Purchase, (store, store_key), populate_existing=True)
-    if purchase is not None and purchase.user_id is not None:
-        lock_user(purchase.user_id)
-    return purchase
+    owner_ids = db.session.scalars(
+        select(Purchase.user_id).where(Purchase.store == store, Purchase.store_key.in_(store_keys))
+    )
+    for user_id in sorted({user_id for user_id in [*owner_ids, *other_ids] if user_id}):
+        lock_user(user_id)
+
+
+def lock_purchase(store: Store, store_key: str) -> Purchase | None:
+    lock_owners(store, [store_key], [])
+    return db.session.get(Purchase, (store, store_key), populate_existing=True)
 
 
 def is_new_sale(purchase: Purchase, state: PurchaseState) -> bool:
@@ -68,7 +74,9 @@ def record_purchase(
     is_restore: bool = False,
 ) -> Purchase:
     """Store `state`, which the store was asked for at `now`, unless a newer one is stored."""
-    purchase = lock_purchase(state.store, state.store_key)
+    store_keys = [state.store_key, state.replaced_store_key]
+    lock_owners(state.store, store_keys, [submitter_id, state.buyer_id])
+    purchase = db.session.get(Purchase, (state.store, state.store_key), populate_existing=True)
     previous_owner_id = purchase.user_id if purchase else None
     chosen_owner_id = choose_owner_id(purchase, state, submitter_id, is_restore)
     owner = lock_user(chosen_owner_id) if chosen_owner_id else None
