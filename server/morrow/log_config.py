@@ -21,6 +21,8 @@ LOG_CONFIG: dict[str, Any] = {
     "root": {"level": "INFO", "handlers": ["stderr"]},
     "loggers": {
         "gunicorn.error": {"level": "INFO", "handlers": [], "propagate": True},
+        # Logs a line per plugin whenever a process imports Alembic.
+        "alembic.runtime.plugins": {"level": "WARNING"},
         **{name: {"level": "WARNING", "handlers": []} for name in QUIET_LOGGER_NAMES},
     },
 }
