@@ -10,7 +10,7 @@ from morrow.billing.models import Plan
 from morrow.database import db
 from morrow.logs.schemas import HabitLogInput
 from morrow.logs.writing import write_log
-from morrow.photos.service import replace_photo
+from morrow.photos.service import prepare_photo, replace_photo
 from morrow.rendering.runner import run_queued_jobs
 from morrow.users.consent import grant_consent
 from morrow.users.models import User
@@ -54,7 +54,7 @@ def create_demo_account(email: str, plan: Plan | None, now: datetime) -> User:
     consented_at = user.current_week.ends_at
     replay_week(user, first_week)
     grant_consent(user, consented_at)
-    replace_photo(user, load_demo_photo(), consented_at)
+    replace_photo(user, prepare_photo(user, load_demo_photo(), consented_at))
     for demo_week in later_weeks:
         replay_week(user, demo_week)
     write_demo_logs(user, OPEN_WEEK, now)

@@ -291,7 +291,6 @@ def upgrade() -> None:
         sa.Column("attempt_id", sa.Uuid(), nullable=False),
         sa.Column("run_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("pending_storage_key", sa.Text(), nullable=True),
         sa.CheckConstraint(
             "(status = 'running') = (lease_expires_at IS NOT NULL)",
             name=op.f("ck_render_jobs_lease"),

@@ -8,10 +8,11 @@ from morrow.auth.guard import get_current_user, lock_current_user, token_auth
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.media.storage import get_media_storage
+from morrow.media.transactions import begin_file_transaction
 from morrow.photos import schemas
 from morrow.photos.errors import PhotoTooLargeError
 from morrow.photos.normalization import MAX_UPLOAD_BYTES, MAX_UPLOAD_MB
-from morrow.photos.service import remove_photo, replace_photo
+from morrow.photos.service import prepare_photo, remove_photo, replace_photo
 from morrow.rendering.scheduling import cancel_rendering
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -35,9 +36,11 @@ def handle_oversized_body(_error: RequestEntityTooLarge) -> Response:
 @blueprint.input(schemas.PhotoUpload, location="files")
 @blueprint.output(schemas.BaselinePhoto)
 def upload_photo(files_data: schemas.PhotoUpload) -> schemas.BaselinePhoto:
-    photo = replace_photo(get_current_user(), files_data.photo.read(), get_now())
+    photo = prepare_photo(get_current_user(), files_data.photo.read(), get_now())
+    begin_file_transaction(photo.row.storage_key)
+    replace_photo(lock_current_user(), photo)
     db.session.commit()
-    return schemas.BaselinePhoto.model_validate(photo)
+    return schemas.BaselinePhoto.model_validate(photo.row)
 
 
 @blueprint.get("/photo")

@@ -45,6 +45,7 @@ def encode_portrait(image: Image.Image, tier: Tier) -> dict[ImageSize, bytes]:
 
 
 def store_portrait(portrait: Portrait, jpegs: dict[ImageSize, bytes]) -> None:
+    """Write the files and add the row. Call `begin_file_transaction` first."""
     for size, jpeg in jpegs.items():
         get_media_storage().write_file(portrait.build_file_key(size), jpeg)
     db.session.add(portrait)

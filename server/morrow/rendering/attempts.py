@@ -5,12 +5,12 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import defer, joinedload
 
 from morrow.context import get_settings
 from morrow.database import db
 from morrow.rendering.events import WeekEvent, schedule_week_event
-from morrow.rendering.jobs import discard_pending_files, queue_attempt
+from morrow.rendering.jobs import queue_attempt
 from morrow.rendering.models import MAX_ATTEMPT_COUNT, JobStatus, RenderJob
 from morrow.rendering.scheduling import UNREVEALED_STATUSES
 from morrow.users.locking import lock_user
@@ -70,24 +70,29 @@ def lock_attempt(attempt: Attempt) -> tuple[User, RenderJob] | None:
     return user, job
 
 
-def fail_attempt(attempt: Attempt, now: datetime, *, is_retryable: bool) -> None:
-    """Queue the next attempt with backoff, or fail the job."""
-    locked = lock_attempt(attempt)
-    if locked is None:
+def fail_attempt(
+    attempt: Attempt, now: datetime, *, is_retryable: bool, retry_after: timedelta = timedelta()
+) -> None:
+    """Queue the next attempt after the longer of its backoff and `retry_after`, or fail the job."""
+    lock_user(attempt.user_id)
+    # No stored figures are loaded, so that a failure that they caused is recorded too.
+    job = db.session.scalar(
+        select(RenderJob)
+        .filter_by(attempt_id=attempt.id, status=JobStatus.RUNNING)
+        .options(defer(RenderJob.revised_figures))
+    )
+    if job is None:
         return
-    _, job = locked
 
-    # The week is not loaded, so that a failure caused by its stored figures is recorded too.
     failed_week_id = db.session.scalar(
         update(Week)
         .where(Week.id == job.week_id, Week.status.in_(UNREVEALED_STATUSES))
         .values(status=WeekStatus.FAILED)
         .returning(Week.id)
     )
-    discard_pending_files(job)
     job.lease_expires_at = None
     if is_retryable and job.attempt_count < MAX_ATTEMPT_COUNT:
-        queue_attempt(job, now, compute_backoff(job.attempt_count))
+        queue_attempt(job, now, max(compute_backoff(job.attempt_count), retry_after))
         return
 
     job.status = JobStatus.FAILED

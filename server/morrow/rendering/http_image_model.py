@@ -3,6 +3,7 @@
 import asyncio
 import io
 import re
+from datetime import timedelta
 from http import HTTPStatus
 
 import httpx
@@ -27,6 +28,8 @@ REQUEST_SIZE = "1024x1024"
 CONNECT_TIMEOUT_SECONDS = 10
 MAX_RESULT_PIXELS = 4096 * 4096
 MAX_ERROR_DETAIL_LENGTH = 200
+# Below the one hour after which the broker redelivers a delayed message.
+MAX_RETRY_AFTER_SECONDS = 15 * 60
 RETRYABLE_CLIENT_STATUSES = {HTTPStatus.REQUEST_TIMEOUT, HTTPStatus.TOO_MANY_REQUESTS}
 # An error may echo the request. No word is this long, but encoded images and masked keys are.
 OPAQUE_TOKEN_PATTERN = re.compile(r"\S{32,}")
@@ -59,6 +62,13 @@ class EditFailure(BaseModel):
 
 def get_origin(url: httpx.URL) -> tuple[str, str, int | None]:
     return url.scheme, url.host, url.port
+
+
+def parse_retry_after(response: httpx.Response) -> timedelta:
+    """Return the `Retry-After` header's seconds, or zero for any other form of it."""
+    header = response.headers.get("Retry-After", "")
+    seconds = float(header) if header.isdecimal() else 0
+    return timedelta(seconds=min(seconds, MAX_RETRY_AFTER_SECONDS))
 
 
 def decode_result_image(content: bytes) -> Image.Image:
@@ -143,7 +153,7 @@ class HttpImageModel:
 
         message = f"HTTP {response.status_code}: {self._describe_failure(bytes(body))}"
         if response.is_server_error or response.status_code in RETRYABLE_CLIENT_STATUSES:
-            raise RetryableModelError(message)
+            raise RetryableModelError(message, parse_retry_after(response))
         raise PermanentModelError(message)
 
     def _describe_failure(self, body: bytes) -> str:

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import timedelta
 from typing import Protocol
 from uuid import UUID
 
@@ -9,6 +10,10 @@ from morrow.portraits.rules import Variant
 
 class RetryableModelError(Exception):
     """The call failed in a way that a later attempt may not."""
+
+    def __init__(self, message: str, retry_after: timedelta = timedelta()) -> None:
+        super().__init__(message)
+        self.retry_after = retry_after
 
 
 class PermanentModelError(Exception):

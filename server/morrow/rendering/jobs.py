@@ -9,7 +9,6 @@ from celery import current_app as celery_app
 from sqlalchemy import select
 
 from morrow.database import db, run_after_commit
-from morrow.media.deletion import schedule_file_deletion
 from morrow.portraits.files import discard_portraits
 from morrow.portraits.queries import list_staged_portraits
 from morrow.portraits.rules import Horizon
@@ -84,15 +83,8 @@ def ensure_job(week: Week, horizon: int, now: datetime) -> None:
         retry_job(job, now)
 
 
-def discard_pending_files(job: RenderJob) -> None:
-    if job.pending_storage_key is not None:
-        schedule_file_deletion([job.pending_storage_key])
-        job.pending_storage_key = None
-
-
 def discard_job(job: RenderJob) -> None:
     """Delete the job and its staged portraits. A worker that runs it stops at its next step."""
-    discard_pending_files(job)
     discard_portraits(list_staged_portraits(job))
     db.session.delete(job)
     db.session.flush()

@@ -55,8 +55,6 @@ class RenderJob(Base):
     attempt_id: Mapped[UUID] = mapped_column(unique=True, default=uuid4)
     run_at: Mapped[datetime]
     lease_expires_at: Mapped[datetime | None]
-    # Recorded before the files are written, so that a crash cannot orphan them.
-    pending_storage_key: Mapped[str | None]
 
     week: Mapped[Week] = relationship()
 

@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from celery import current_app as celery_app
 from kombu.exceptions import ChannelError
 from sqlalchemy import func, select
+from sqlalchemy.orm import defer
 
 from morrow.database import db
 from morrow.rendering.attempts import Attempt
@@ -49,6 +50,8 @@ def republish_lost_jobs(now: datetime) -> None:
 
     query = (
         select(RenderJob)
+        # Invalid figures of one job must not fail the query for every other.
+        .options(defer(RenderJob.revised_figures))
         .where(is_queued, RenderJob.run_at <= now - DELIVERY_GRACE_PERIOD)
         .order_by(RenderJob.horizon, RenderJob.run_at)
         .limit(min(lost_count, MAX_REPUBLISHED_JOB_COUNT))

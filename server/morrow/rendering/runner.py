@@ -2,16 +2,17 @@
 
 import logging
 from collections.abc import Callable
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
 
 from morrow.context import get_services
 from morrow.database import db
+from morrow.media.transactions import begin_file_transaction
 from morrow.portraits.files import encode_portrait
 from morrow.rendering.attempts import Attempt, claim_attempt, fail_attempt
-from morrow.rendering.image_model import PermanentModelError
+from morrow.rendering.image_model import PermanentModelError, RetryableModelError
 from morrow.rendering.models import JobStatus, RenderJob
 from morrow.rendering.steps import advance_job, stage_portrait
 from morrow.weeks.models import Week
@@ -29,7 +30,9 @@ def render_portraits(attempt: Attempt, get_time: Clock) -> None:
         if call is None:
             return
         image = get_services().image_model.render_portrait(call.photo_jpeg, call.summary)
-        stage_portrait(attempt, call.portrait, encode_portrait(image, call.portrait.tier))
+        jpegs = encode_portrait(image, call.portrait.tier)
+        begin_file_transaction(call.portrait.storage_key)
+        stage_portrait(attempt, call.portrait, jpegs)
         db.session.commit()
 
 
@@ -44,7 +47,14 @@ def run_attempt(attempt_id: UUID, get_time: Clock) -> None:
     except Exception as error:
         logger.exception("Render failed for attempt_id=%s", attempt_id)
         db.session.rollback()
-        fail_attempt(attempt, get_time(), is_retryable=not isinstance(error, PermanentModelError))
+        fail_attempt(
+            attempt,
+            get_time(),
+            is_retryable=not isinstance(error, PermanentModelError),
+            retry_after=error.retry_after
+            if isinstance(error, RetryableModelError)
+            else timedelta(),
+        )
         db.session.commit()
 
 

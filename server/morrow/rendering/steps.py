@@ -39,7 +39,6 @@ def prepare_call(job: RenderJob, plan: RenderPlan, variant: Variant, now: dateti
     if job.week.status is not WeekStatus.READY:
         job.week.status = WeekStatus.RENDERING
     job.lease_expires_at = compute_lease_expiry(now)
-    job.pending_storage_key = generate_storage_key(job.week.user_id)
 
     summary = build_summary(job.week_id, plan.figures, job.horizon, variant)
     portrait = Portrait(
@@ -51,7 +50,7 @@ def prepare_call(job: RenderJob, plan: RenderPlan, variant: Variant, now: dateti
         completeness=summary.completeness,
         revision=job.revision,
         photo_id=plan.photo.id,
-        storage_key=job.pending_storage_key,
+        storage_key=generate_storage_key(job.week.user_id),
         created_at=now,
     )
     return ModelCall(get_media_storage().read_file(plan.photo.storage_key), summary, portrait)
@@ -85,8 +84,7 @@ def stage_portrait(attempt: Attempt, portrait: Portrait, jpegs: dict[ImageSize, 
     locked = lock_attempt(attempt)
     if locked is None:
         return
-    user, job = locked
-    job.pending_storage_key = None
+    user, _ = locked
     is_photo_current = user.photo is not None and user.photo.id == portrait.photo_id
     if user.consent.ai_portrait_granted and is_photo_current:
         store_portrait(portrait, jpegs)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from celery import shared_task
 from sqlalchemy import select
+from sqlalchemy.orm import defer
 
 from morrow.clock import get_now
 from morrow.database import db
@@ -29,7 +30,10 @@ def find_waiting_one_year_attempt_id(now: datetime) -> UUID | None:
 @shared_task(name=RENDER_TASK_NAME)
 def run_render_job(attempt_id: str) -> None:
     job = db.session.scalar(
-        select(RenderJob).filter_by(attempt_id=UUID(attempt_id), status=JobStatus.QUEUED)
+        select(RenderJob)
+        .filter_by(attempt_id=UUID(attempt_id), status=JobStatus.QUEUED)
+        # Invalid figures must fail inside the attempt, where the failure is counted.
+        .options(defer(RenderJob.revised_figures))
     )
     if job is None:
         return

@@ -2,17 +2,16 @@ import io
 
 import pytest
 from PIL import Image
-from sqlalchemy import delete, update
+from sqlalchemy import delete, event, update
 
-from morrow.clock import get_now
 from morrow.database import db
 from morrow.media.tasks import delete_pending_files
 from morrow.photos.normalization import MAX_UPLOAD_BYTES
-from morrow.photos.service import replace_photo
 from morrow.users.models import Consent, User
 from morrow.weeks.closing import close_due_weeks
 from morrow.weeks.models import SkipReason
 from tests.factories import build_jpeg, create_auth_headers, insert_user, insert_user_with_photo
+from tests.media.helpers import fail_after_each_write
 
 HEIC_HEADER = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
 JPEG = build_jpeg((500, 500))
@@ -135,22 +134,30 @@ def test_replacement_deletes_the_previous_file(client, user, task_queue, media_d
     assert list_stored_keys(media_directory) == [user.photo.storage_key] != [previous_key]
 
 
-def test_rolled_back_replacement_leaves_only_the_previous_file(user, media_directory):
+def test_failed_replacement_leaves_only_the_previous_file(
+    client, user, media_directory, monkeypatch
+):
     previous_key = user.photo.storage_key
+    fail_after_each_write(monkeypatch)
 
-    replace_photo(user, JPEG, get_now())
-    db.session.rollback()
+    upload_photo(client, user)
     delete_pending_files()
 
-    assert list_stored_keys(media_directory) == [previous_key]
+    assert list_stored_keys(media_directory) == [previous_key] == [user.photo.storage_key]
 
 
-def test_periodic_deletion_skips_the_file_of_an_uncommitted_upload(user, media_directory):
-    photo = replace_photo(user, JPEG, get_now())
+def test_upload_uses_one_connection_at_a_time(client, user):
+    connection_counts = []
 
-    delete_pending_files()
+    def record_connection_count(*_):
+        connection_counts.append(pool.checkedout())
 
-    assert photo.storage_key in list_stored_keys(media_directory)
+    pool = db.engine.pool
+    event.listen(pool, "checkout", record_connection_count)
+    upload_photo(client, user)
+    event.remove(pool, "checkout", record_connection_count)
+
+    assert max(connection_counts) == 1
 
 
 def test_consent_revoked_during_the_face_check_rejects_the_upload(client, user, services):

@@ -186,6 +186,20 @@ def test_overload_or_server_error_is_retryable(server, status):
 
 
 @pytest.mark.parametrize(
+    ("header", "expected_seconds"),
+    [("90", 90), ("9" * 400, 900), ("-1", 0), ("Mon, 11 Jan 2027 08:00:00 GMT", 0)],
+    ids=["seconds", "over-limit", "negative", "date"],
+)
+def test_retry_after_is_read_as_bounded_seconds(server, header, expected_seconds):
+    expect_edit(server).respond_with_data("", 429, {"Retry-After": header})
+
+    with pytest.raises(RetryableModelError) as raised:
+        render_portrait(server)
+
+    assert raised.value.retry_after.total_seconds() == expected_seconds
+
+
+@pytest.mark.parametrize(
     ("status", "body", "expected_detail"),
     [
         (400, {"error": "prompt required"}, "prompt required"),

@@ -2,7 +2,10 @@ from datetime import timedelta
 
 import pytest
 from celery import Celery
+from sqlalchemy import select, text
 
+from morrow.database import db
+from morrow.rendering.models import RenderJob
 from morrow.rendering.tasks import requeue_lost_jobs
 from morrow.weeks.models import WeekStatus
 from tests.factories import insert_user_with_photo
@@ -10,6 +13,7 @@ from tests.rendering.helpers import (
     build_model_errors,
     list_jobs,
     list_portraits,
+    reveal_open_week,
 )
 from tests.weeks.helpers import close_open_week
 
@@ -122,3 +126,17 @@ def test_later_horizon_yields_to_one_year_job_without_message(week, model, task_
     task_queue.run_all_tasks()
 
     assert [summary.horizon_years for summary in model.summaries] == [1] * 6 + [5] * 3 + [10] * 3
+
+
+def test_corrupt_revision_does_not_stop_recovery(week, pro_user, pro_api, task_queue, time_machine):
+    pro_api.request_revision(reveal_open_week(pro_user))
+    db.session.execute(text("UPDATE render_jobs SET revised_figures = '{}' WHERE revision = 1"))
+    db.session.commit()
+    task_queue.messages.clear()
+    time_machine.shift(timedelta(minutes=1))
+
+    requeue_lost_jobs()
+    task_queue.run_all_tasks()
+
+    assert week.status is WeekStatus.READY
+    assert db.session.scalars(select(RenderJob.status)).all() == ["failed"]

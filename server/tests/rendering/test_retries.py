@@ -1,12 +1,16 @@
+from datetime import timedelta
 from unittest.mock import Mock
 
+import pytest
 from sqlalchemy import text
 
 from morrow.database import db
 from morrow.media.storage import get_media_storage
-from morrow.rendering.image_model import PermanentModelError
+from morrow.media.tasks import delete_pending_files
+from morrow.rendering.image_model import PermanentModelError, RetryableModelError
 from morrow.weeks.models import WeekStatus
 from tests.factories import insert_user_with_photo
+from tests.media.helpers import fail_after_each_write
 from tests.rendering.helpers import (
     build_model_errors,
     list_jobs,
@@ -58,6 +62,18 @@ def test_backoff_doubles(user, model, task_queue):
         task_queue.run_next_task()
 
     assert countdowns == [None, 30, 60, 120]
+
+
+@pytest.mark.parametrize(("retry_after_seconds", "expected_countdown"), [(5, 30), (90, 90)])
+def test_retry_waits_for_the_longer_of_backoff_and_retry_after(
+    user, model, task_queue, retry_after_seconds, expected_countdown
+):
+    model.side_effects = [RetryableModelError("HTTP 429", timedelta(seconds=retry_after_seconds))]
+    close_open_week(user)
+
+    task_queue.run_next_task()
+
+    assert list_render_messages(task_queue)[0]["countdown"] == expected_countdown
 
 
 def test_duplicate_of_failed_attempt_does_not_bypass_backoff(user, model, task_queue):
@@ -141,17 +157,11 @@ def test_failed_storage_write_is_a_failed_attempt(user, monkeypatch):
 
 
 def test_partial_storage_write_leaves_no_file(user, monkeypatch, task_queue, media_directory):
-    storage = get_media_storage()
-    write_file = storage.write_file
-
-    def write_then_fail(key, content):
-        write_file(key, content)
-        raise OSError
-
-    monkeypatch.setattr(storage, "write_file", write_then_fail)
+    fail_after_each_write(monkeypatch)
     close_open_week(user)
 
     task_queue.run_all_tasks()
+    delete_pending_files()
 
     assert list_portrait_files(media_directory) == []
 
