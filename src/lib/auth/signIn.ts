@@ -8,7 +8,7 @@ export const CODE_DIGIT_COUNT = 6;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 const ERROR_KEYS: Partial<Record<string, TranslationKey>> = {
-  validation_error: 'signIn.errors.invalidEmail',
+  invalid_fields: 'signIn.errors.invalidEmail',
   invalid_code: 'signIn.errors.invalidCode',
   expired_code: 'signIn.errors.expiredCode',
   too_many_attempts: 'signIn.errors.tooManyAttempts',
