@@ -13,6 +13,7 @@ import { formatDate } from '@/lib/format';
 import { getWeekState } from '@/lib/weeks/weekState';
 
 import { CountdownPill } from './CountdownPill';
+import { FirstRevealCard } from './FirstRevealCard';
 import { HabitTiles } from './HabitTiles';
 import { HomeNotices } from './HomeNotices';
 import { LatestRevealCard } from './LatestRevealCard';
@@ -26,7 +27,8 @@ export function HomeScreen(): ReactElement {
   const { loggedCount } = useWeekLogs();
   const { startSetup, consentSheet } = usePortraitSetup();
   const { isUnseen } = useSeenReveal();
-  const latestWeek = useWeeks().data?.[0];
+  const { data: closedWeeks } = useWeeks();
+  const latestWeek = closedWeeks?.[0];
 
   const arePortraitsOn = consent.aiPortraitGranted && photo !== null;
   const revealCard = latestWeek && (
@@ -57,6 +59,7 @@ export function HomeScreen(): ReactElement {
       <HabitTiles date={week.defaultDate} />
       <WeekCard selectedDate={week.defaultDate} hasTotal={!arePortraitsOn} />
       {!isRevealNews && revealCard}
+      {arePortraitsOn && closedWeeks?.length === 0 && <FirstRevealCard />}
       {consentSheet}
     </Screen>
   );

@@ -25,6 +25,8 @@ export function TierMeter({ loggedCount, isPro }: TierMeterProps): ReactElement 
   function renderGroup(groupIndex: number): ReactElement {
     const firstCount = groupIndex * SEGMENTS_PER_TIER + 1;
     const tier = selectTier(firstCount, isPro);
+    // For Pro, the first two groups are one tier.
+    const startsTier = groupIndex === 0 || tier !== selectTier(firstCount - 1, isPro);
     return (
       <View key={groupIndex} style={styles.group}>
         <View style={styles.segments}>
@@ -41,7 +43,7 @@ export function TierMeter({ loggedCount, isPro }: TierMeterProps): ReactElement 
           color={tier === selectTier(loggedCount, isPro) ? 'accent' : 'onBackgroundMuted'}
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
         >
-          {translate(`tiers.${tier}`)}
+          {startsTier && translate(`tiers.${tier}`)}
         </Text>
       </View>
     );

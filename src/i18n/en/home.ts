@@ -47,6 +47,8 @@ export const home = {
     discard: 'Discard',
   },
   reveal: {
+    first: 'Your first reveal',
+    firstDetail: 'Sunday at 7 PM. Tap a day above to fill it in.',
     unseen: 'Your new reveal is here',
     unseenDetail: 'Tap to meet your future self.',
     ready: 'Your latest reveal',

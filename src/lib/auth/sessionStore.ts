@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand';
 import { createApiClient } from '@/lib/api/client';
 import type { Client } from '@/lib/api/generated/client';
 import type { Services } from '@/lib/services';
+import { hideToast } from '@/lib/toastStore';
 
 import { deleteAllAccountData, deleteCachedData } from './accountStorage';
 
@@ -42,6 +43,7 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
           return;
         }
         set({ session: null, endReason: reason });
+        hideToast();
         await Promise.all([
           tokenStore.deleteToken(),
           fileCache.deleteAllFiles(),
