@@ -2,6 +2,7 @@ import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
 import { usePhotoFileCleanup } from '@/hooks/usePhotoFileCleanup';
 import { usePushEvents } from '@/hooks/usePushEvents';
 import { useReminderSchedule } from '@/hooks/useReminderSchedule';
+import { usePortraitFileCleanup } from '@/hooks/usePortraitFileCleanup';
 import { useTimezoneSync } from '@/hooks/useTimezoneSync';
 import { useTransactionSync } from '@/hooks/useTransactionSync';
 import { useWeekEvents } from '@/hooks/useWeekEvents';
@@ -15,5 +16,6 @@ export function AccountEffects(): null {
   usePushEvents();
   useReminderSchedule();
   usePhotoFileCleanup();
+  usePortraitFileCleanup();
   return null;
 }

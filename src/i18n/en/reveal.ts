@@ -1,5 +1,5 @@
 export const reveal = {
-  title: 'Reveal',
+  schedule: 'Every Sunday at 7 PM',
   weekOf: 'Week of %{date}',
   horizonTitle: { one: 'You, in 1 year', other: 'You, in %{count} years' },
   horizonShort: '%{count}Y',
@@ -14,16 +14,13 @@ export const reveal = {
   sliderLabel: 'Week',
   sliderHint: 'Slide to see your drift',
   chartLabel: 'Your drift over %{count} weeks, from %{first} to %{last}',
-  firstWeekHint: 'Come back next Sunday to see which way you drift.',
   deepDive: 'Deep dive',
   unlockEnds: 'See both ends with Pro',
   unlockHorizons: 'Look further with Pro',
   freeReveal: 'A free reveal: all three portraits are yours to keep.',
   showLastReveal: 'See your last reveal',
-  turnOnPortraits: 'Turn on portraits',
-  addPhoto: 'Add a photo',
+  setup: { no_consent: 'Turn on portraits', no_photo: 'Add a photo' },
   first: {
-    eyebrow: 'Sunday at 7 PM',
     title: 'Your first reveal is in %{countdown}',
     message: 'Every log this week makes your portrait sharper.',
     no_consent: 'Portraits are off. Turn them on before Sunday to meet your future self.',
@@ -51,14 +48,14 @@ export const reveal = {
   },
   skipped: {
     title: 'No portrait this week',
-    no_consent: 'Portraits were off, so nothing was sent. Your logs are safe.',
-    no_photo: 'There was no photo to start from. Your logs are safe.',
-    resolved: 'You’re all set for the next reveal, in %{countdown}.',
+    no_consent: 'Portraits were off, so nothing was sent.',
+    no_photo: 'There was no photo to start from.',
+    unresolved: '%{reason} There’s still time for the next reveal, in %{countdown}.',
+    resolved: '%{reason} You’re all set for the next reveal, in %{countdown}.',
   },
   deleted: {
     title: 'Portraits deleted',
     message: 'Your logs are still here. New portraits would use your current photo.',
-    action: 'Create new portraits',
   },
   notFound: {
     title: 'We can’t find that week',
@@ -79,6 +76,7 @@ export const reveal = {
     revision_exhausted: 'You’ve used both revisions for this week.',
   },
   viewer: {
+    title: '%{variant}, in %{horizon}',
     today: 'Today',
     divider: 'Divider between today’s photo and the portrait',
     dividerValue: '%{percent}% today’s photo',
@@ -87,7 +85,6 @@ export const reveal = {
   },
   report: {
     open: 'Report a portrait',
-    openShort: 'Report',
     portrait: 'Which portrait?',
     reason: 'What’s wrong with it?',
     reasons: {
@@ -105,12 +102,18 @@ export const reveal = {
     message: 'Every portrait from the week of %{date} is deleted for good. Your logs stay.',
     confirm: 'Delete',
   },
+  revise: {
+    open: 'Revise · %{count} left',
+    running: 'Revising',
+    failed: 'Your revision didn’t finish, so it wasn’t counted. Tap Revise to try again.',
+  },
   share: {
     open: 'Share',
     title: 'Share your reveal',
     cardTitle: { one: 'Me, in 1 year', other: 'Me, in %{count} years' },
     cardLabel: 'Preview of your share card',
     send: 'Share image',
+    waiting: 'Waiting for portraits',
     failed: 'We couldn’t share that image. Please try again.',
   },
 };
