@@ -16,7 +16,7 @@ import type { HabitType } from '@/lib/api/generated';
 const MIN_LABEL_WIDTH = 124;
 /** Far above the stepper's 1, so that the label takes the spare width of a shared line. */
 const LABEL_FLEX_GROW = 1000;
-const CHECKBOX_SIZE = 20;
+const CHECKBOX_SIZE = 18;
 
 export interface HabitSelection {
   isSelected: boolean;
@@ -34,7 +34,7 @@ export function HabitLabel({ habit, title, caption, selection }: HabitLabelProps
   const styles = useStyles();
   const colors = useColors();
   const style = [styles.label, { flexBasis: MIN_LABEL_WIDTH * useWindowDimensions().fontScale }];
-  const checkedStyle = { backgroundColor: colors[habit], borderColor: colors.inset };
+  const checkedStyle = { backgroundColor: colors[habit], borderColor: colors[habit] };
 
   const content = (
     <>
@@ -93,8 +93,8 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
-    borderWidth: 2,
-    borderColor: colors.border,
+    borderWidth: 1.5,
+    borderColor: colors.onCardMuted,
     backgroundColor: colors.card,
   },
 }));

@@ -42,6 +42,12 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-13T12:00:00Z') });
 });
 
+test('the habit that opened the sheet comes first', async () => {
+  await openSheet({ habit: 'water' });
+
+  expect(screen.getAllByRole('slider')[0]).toHaveAccessibleName('Water');
+});
+
 describe('saving', () => {
   test('stores the touched habits and the one that opened the sheet', async () => {
     const server = serveLogs();

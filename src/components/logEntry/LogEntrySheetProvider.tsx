@@ -6,7 +6,7 @@ import { LogEntrySheetContext } from '@/hooks/useLogEntrySheet';
 import type { LogEntryRequest } from '@/hooks/useLogEntrySheet';
 import { useOpenWeek } from '@/hooks/useOpenWeek';
 import { translate } from '@/i18n';
-import { hasUnsavedInput } from '@/lib/logs/draft';
+import { createDraft, hasUnsavedInput } from '@/lib/logs/draft';
 import type { LogDraft } from '@/lib/logs/draft';
 import { hideToast, showToast } from '@/lib/toastStore';
 
@@ -20,7 +20,7 @@ export function LogEntrySheetProvider({ children }: PropsWithChildren): ReactEle
     () => ({
       openLogEntry({ habit, date = defaultDate }: LogEntryRequest = {}) {
         hideToast();
-        setInitialDraft({ date, selectedHabits: habit ? [habit] : [], texts: {} });
+        setInitialDraft(createDraft(date, habit));
       },
     }),
     [defaultDate],

@@ -11,7 +11,7 @@ import { useWeekLogs } from '@/hooks/useWeekLogs';
 import { translate } from '@/i18n';
 import type { HabitType } from '@/lib/api/generated';
 import { formatDate, formatNumber } from '@/lib/format';
-import { formatHabitValue, HABIT_TYPES } from '@/lib/habits';
+import { formatHabitValue } from '@/lib/habits';
 import { setDraftText, suggestValue, toggleDraftHabit } from '@/lib/logs/draft';
 import type { LogDraft } from '@/lib/logs/draft';
 import { describeLog, isRestDay } from '@/lib/logs/entries';
@@ -54,6 +54,8 @@ export function NewEntryForm({
   const { today } = useOpenWeek();
   const { getDailyTotals, lastSleepValue } = useWeekLogs();
   const { addLog } = useLogActions();
+  // The sheet still takes taps while it slides away, and a second one must not save again.
+  const [isSaved, setIsSaved] = useState(false);
   const [focusedHabit, setFocusedHabit] = useState<HabitType | null>(null);
   // Above a keyboard, a small screen has room for one field and Save.
   const typedHabit = useIsKeyboardVisible() ? focusedHabit : null;
@@ -71,8 +73,10 @@ export function NewEntryForm({
     const { value } = parseHabitValue(type, getText(type));
     return value === null ? [] : [{ date, type, value }];
   });
+  const isValid = validLogs.length > 0 && validLogs.length === selectedHabits.length;
 
   function saveLogs(): void {
+    setIsSaved(true);
     const undos = validLogs.map(addLog);
     const entry = validLogs.map(describeLog).join(', ');
     const message = translate('logEntry.saved', { count: validLogs.length, entry, weekday });
@@ -88,7 +92,7 @@ export function NewEntryForm({
         <Button
           variant="primary"
           label={translate('common.save')}
-          isDisabled={validLogs.length === 0 || validLogs.length < selectedHabits.length}
+          isDisabled={!isValid || isSaved}
           onPress={saveLogs}
         />
       }
@@ -96,7 +100,7 @@ export function NewEntryForm({
       {!typedHabit && (
         <DateSelector date={date} onChange={(nextDate) => onChange({ ...draft, date: nextDate })} />
       )}
-      {(typedHabit ? [typedHabit] : HABIT_TYPES).map((habit) => (
+      {(typedHabit ? [typedHabit] : draft.habitOrder).map((habit) => (
         <HabitField
           key={habit}
           habit={habit}

@@ -1,9 +1,11 @@
 /** The unsaved input of the Log Entry sheet. */
 
 import type { HabitTargets, HabitType } from '@/lib/api/generated';
+import { HABIT_TYPES } from '@/lib/habits';
 
 export interface LogDraft {
   date: string;
+  habitOrder: HabitType[];
   /** The habits to save: those that the user touched, and the one whose tile opened the sheet. */
   selectedHabits: HabitType[];
   /** A habit without text shows its suggested value. */
@@ -11,6 +13,13 @@ export interface LogDraft {
 }
 
 const GLASS_ML = 250;
+
+/** `habit` comes first, so that a small screen shows it without scrolling. */
+export function createDraft(date: string, habit?: HabitType): LogDraft {
+  const selectedHabits = habit ? [habit] : [];
+  const habitOrder = [...new Set([...selectedHabits, ...HABIT_TYPES])];
+  return { date, habitOrder, selectedHabits, texts: {} };
+}
 
 export function suggestValue(
   habit: HabitType,
