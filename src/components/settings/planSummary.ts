@@ -1,0 +1,40 @@
+import { translate } from '@/i18n';
+import type { Entitlement } from '@/lib/api/generated';
+import { formatDate } from '@/lib/format';
+
+const FREE_REVEAL_COUNT = 2;
+
+interface PlanSummary {
+  title: string;
+  caption: string;
+}
+
+function summarizeFreePlan({ freeRevealsUsed, expiresAt }: Entitlement): PlanSummary {
+  const count = FREE_REVEAL_COUNT - freeRevealsUsed;
+  const title = translate(count > 0 ? 'settings.plan.freeWithReveals' : 'settings.plan.free', {
+    count,
+  });
+  if (expiresAt !== null) {
+    const date = formatDate(expiresAt, 'full');
+    return { title, caption: translate('settings.plan.lapsed', { date }) };
+  }
+  const caption = translate(count > 0 ? 'settings.plan.upgrade' : 'settings.plan.revealsUsed');
+  return { title, caption };
+}
+
+/** `isPro` overrides the entitlement's own flag, which is stale once a cached plan expires. */
+export function summarizePlan(entitlement: Entitlement, isPro: boolean): PlanSummary {
+  const { plan, expiresAt, willRenew } = entitlement;
+  if (!isPro || plan === null) {
+    return summarizeFreePlan(entitlement);
+  }
+  const title = translate('settings.plan.pro', { plan: translate(`paywall.plans.${plan}.name`) });
+  if (expiresAt === null) {
+    return { title, caption: translate('paywall.proLifetime') };
+  }
+  const date = formatDate(expiresAt, 'full');
+  return {
+    title,
+    caption: translate(willRenew ? 'paywall.proRenews' : 'paywall.proEnds', { date }),
+  };
+}
