@@ -5,6 +5,7 @@ from flask_migrate import Migrate
 from sqlalchemy import make_url
 
 from morrow.api import health
+from morrow.api.bodies import receive_body
 from morrow.api.errors import build_error_response
 from morrow.api.openapi import configure_openapi
 from morrow.api.rate_limits import configure_rate_limits
@@ -71,6 +72,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     configure_database(app, settings)
     configure_openapi(app)
     configure_rate_limits(app, settings)
+    app.before_request(receive_body)
     configure_realtime(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
