@@ -4,8 +4,13 @@ from datetime import timedelta
 
 from celery import Celery, Task
 from flask import Flask
+from kombu import Queue
 
 from morrow.settings import Settings
+
+DEFAULT_QUEUE_NAME = "celery"
+# Holds render jobs only, so that its length can be compared with the number of queued jobs.
+RENDER_QUEUE_NAME = "renders"
 
 TASK_MODULES = [
     "morrow.billing.tasks",
@@ -39,6 +44,9 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
     celery_app: Celery = Celery("morrow", task_cls=AppContextTask, include=TASK_MODULES)
     celery_app.conf.update(
         broker_url=settings.redis_url,
+        task_queues=[
+            Queue(name, routing_key=name) for name in (DEFAULT_QUEUE_NAME, RENDER_QUEUE_NAME)
+        ],
         task_ignore_result=True,
         # Strict priorities need both: a worker must not reserve a task before it can run it.
         task_acks_late=True,

@@ -13,6 +13,7 @@ from morrow.portraits.files import discard_portraits
 from morrow.portraits.queries import list_staged_portraits
 from morrow.portraits.rules import Horizon
 from morrow.rendering.models import JobStatus, RenderJob
+from morrow.task_queue import RENDER_QUEUE_NAME
 from morrow.weeks.figures import WeekFigures
 from morrow.weeks.models import Week
 
@@ -37,6 +38,7 @@ def publish_job(job: RenderJob, delay: timedelta = timedelta()) -> None:
             celery_app.send_task,
             RENDER_TASK_NAME,
             args=(str(job.attempt_id),),
+            queue=RENDER_QUEUE_NAME,
             priority=HORIZON_PRIORITIES[Horizon(job.horizon)],
             countdown=delay.total_seconds() or None,
         )

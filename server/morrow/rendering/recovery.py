@@ -12,6 +12,7 @@ from morrow.database import db
 from morrow.rendering.attempts import Attempt
 from morrow.rendering.jobs import publish_job
 from morrow.rendering.models import JobStatus, RenderJob
+from morrow.task_queue import RENDER_QUEUE_NAME
 from morrow.weeks.models import Week
 
 # A younger job's message may still be on its way to the broker or to a worker's thread.
@@ -31,7 +32,7 @@ def list_expired_attempts(now: datetime) -> Sequence[Attempt]:
 def count_broker_messages() -> int:
     with celery_app.connection_for_read() as connection:
         try:
-            return connection.SimpleQueue(celery_app.conf.task_default_queue).qsize()
+            return connection.SimpleQueue(RENDER_QUEUE_NAME).qsize()
         except ChannelError:
             # In Redis, an empty queue does not exist.
             return 0

@@ -8,6 +8,7 @@ from morrow.database import db
 from morrow.rendering.models import RenderJob
 from morrow.rendering.tasks import requeue_lost_jobs
 from morrow.weeks.models import WeekStatus
+from morrow.weeks.tasks import close_all_due_weeks
 from tests.factories import insert_user_with_photo
 from tests.rendering.helpers import (
     build_model_errors,
@@ -96,6 +97,17 @@ def test_backlog_is_not_published_again(app, week, task_queue, time_machine):
     requeue_lost_jobs()
 
     assert task_queue.messages == []
+
+
+def test_message_of_another_task_does_not_hide_a_lost_job(app, week, task_queue, time_machine):
+    task_queue.messages.clear()
+    Celery.send_task(app.extensions["celery"], close_all_due_weeks.name)
+    time_machine.shift(timedelta(minutes=1))
+
+    requeue_lost_jobs()
+    task_queue.run_all_tasks()
+
+    assert week.status is WeekStatus.READY
 
 
 def test_backoff_is_not_cut_short(week, model, task_queue, time_machine):
