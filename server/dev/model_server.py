@@ -7,6 +7,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from enum import Enum, auto
+from hashlib import sha256
 from http import HTTPStatus
 from threading import Event
 
@@ -18,7 +19,7 @@ from dev.loopback import serve_app
 
 class ModelBehavior(Enum):
     RETURN_IMAGE = auto()
-    # Sends no response until the server stops.
+    # Returns the image only once `release_requested` is set, or the server stops.
     HANG = auto()
     RETURN_429 = auto()
     RETURN_NON_IMAGE = auto()
@@ -27,6 +28,8 @@ class ModelBehavior(Enum):
 @dataclass(frozen=True)
 class ModelCall:
     prompt: str
+    # The SHA-256 of the received photo, in hexadecimal.
+    photo_digest: str
     behavior: ModelBehavior
     # On the clock of `time.monotonic`.
     received_at_seconds: float
@@ -41,6 +44,8 @@ class ModelServer:
         self.behavior = ModelBehavior.RETURN_IMAGE
         self.next_behaviors: deque[ModelBehavior] = deque()
         self.calls: list[ModelCall] = []
+        self.retry_after_seconds = 0
+        self.release_requested = Event()
         self.stop_requested = Event()
 
     def consume_behavior(self) -> ModelBehavior:
@@ -51,12 +56,17 @@ class ModelServer:
 
     def edit_image(self) -> ResponseReturnValue:
         behavior = self.consume_behavior()
-        self.calls.append(ModelCall(request.form["prompt"], behavior, time.monotonic()))
-        self.stop_requested.wait(None if behavior is ModelBehavior.HANG else self.delay_seconds)
+        content = request.files["image"].read()
+        digest = sha256(content).hexdigest()
+        self.calls.append(ModelCall(request.form["prompt"], digest, behavior, time.monotonic()))
+        if behavior is ModelBehavior.HANG:
+            self.release_requested.wait()
+        self.stop_requested.wait(self.delay_seconds)
 
         if behavior is ModelBehavior.RETURN_429:
-            return {"error": {"message": "Rate limit exceeded."}}, HTTPStatus.TOO_MANY_REQUESTS
-        content = request.files["image"].read()
+            body = {"error": {"message": "Rate limit exceeded."}}
+            headers = {"Retry-After": str(self.retry_after_seconds)}
+            return body, HTTPStatus.TOO_MANY_REQUESTS, headers
         if behavior is ModelBehavior.RETURN_NON_IMAGE:
             content = b"not an image"
         return {"data": [{"b64_json": base64.b64encode(content).decode()}]}
@@ -72,3 +82,4 @@ def run_model_server() -> Iterator[ModelServer]:
             yield server
         finally:
             server.stop_requested.set()
+            server.release_requested.set()

@@ -109,8 +109,7 @@ class ProductionStack:
         hostname = f"--hostname={uuid4().hex[:8]}@localhost"
         return self.start_python([*CELERY_ARGUMENTS, "worker", *options, hostname])
 
-    def start_beat(self) -> subprocess.Popen[bytes]:
-        schedule_path = self.directory / f"beat-{uuid4().hex[:8]}"
+    def start_beat(self, schedule_path: Path) -> subprocess.Popen[bytes]:
         return self.start_python([*CELERY_ARGUMENTS, "beat", f"--schedule={schedule_path}"])
 
 
@@ -127,21 +126,13 @@ def create_throwaway_database(name: str) -> Iterator[str]:
 
 
 @contextmanager
-def run_production_stack(
-    redis_url: str, overrides: Mapping[str, str] | None = None
-) -> Iterator[ProductionStack]:
-    """Yield a migrated stack without processes. Empties the Redis index at `redis_url`.
+def run_local_services(overrides: Mapping[str, str]) -> Iterator[ProductionStack]:
+    """Yield a stack without processes on the `DATABASE_URL` and `REDIS_URL` in `overrides`.
 
-    `overrides` holds further environment variables. The exit stops every started process, and
-    prints their output if the body raised.
+    The exit stops every started process.
     """
-    name = f"morrow_stack_{uuid4().hex[:8]}"
     with ExitStack() as cleanup:
-        redis = cleanup.enter_context(Redis.from_url(redis_url))
-        redis.flushdb()
-        cleanup.callback(redis.flushdb)
-        directory = Path(cleanup.enter_context(TemporaryDirectory(prefix=name)))
-        database_url = cleanup.enter_context(create_throwaway_database(name))
+        directory = Path(cleanup.enter_context(TemporaryDirectory(prefix="morrow_stack_")))
         platform_server = cleanup.enter_context(run_platform_server())
         smtp_server = cleanup.enter_context(run_smtp_server())
         processes: list[subprocess.Popen[bytes]] = []
@@ -155,12 +146,31 @@ def run_production_stack(
             platform_url=platform_server.url,
             smtp_port=smtp_server.port,
         )
-        environment |= {"DATABASE_URL": database_url, "REDIS_URL": redis_url}
-        environment |= {"SOCKET_CHANNEL": name, **(overrides or {})}
+        environment |= overrides
         stack = ProductionStack(
             directory, environment, model_server, platform_server, smtp_server, processes
         )
         stack.log_path.touch()
+        yield stack
+
+
+@contextmanager
+def run_production_stack(
+    redis_url: str, overrides: Mapping[str, str] | None = None
+) -> Iterator[ProductionStack]:
+    """Yield a migrated stack without processes. Empties the Redis index at `redis_url`.
+
+    `overrides` holds further environment variables. The exit stops every started process, and
+    prints their output if the body raised.
+    """
+    name = f"morrow_stack_{uuid4().hex[:8]}"
+    with ExitStack() as cleanup:
+        redis = cleanup.enter_context(Redis.from_url(redis_url))
+        redis.flushdb()
+        cleanup.callback(redis.flushdb)
+        database_url = cleanup.enter_context(create_throwaway_database(name))
+        environment = {"DATABASE_URL": database_url, "REDIS_URL": redis_url, "SOCKET_CHANNEL": name}
+        stack = cleanup.enter_context(run_local_services({**environment, **(overrides or {})}))
         with stack.app.app_context():
             upgrade()
             cleanup.callback(db.engine.dispose)
