@@ -1,13 +1,15 @@
 """Unauthenticated controls of the stand-ins, for developers and end-to-end tests."""
 
+from http import HTTPStatus
+
 from apiflask import APIBlueprint, EmptySchema
-from flask import render_template
+from flask import render_template, request
 from sqlalchemy import select
 
 from dev import schemas
 from dev.billing import set_dev_plan
 from dev.state import get_stand_in_state
-from morrow.api.errors import NotFoundError
+from morrow.api.errors import ApiError, NotFoundError
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.users.locking import lock_user
@@ -20,6 +22,14 @@ MAX_LISTED_ACCOUNT_COUNT = 50
 blueprint = APIBlueprint(
     "dev", __name__, url_prefix="/dev", template_folder="templates", enable_openapi=False
 )
+
+
+@blueprint.before_request
+def require_loopback_client() -> None:
+    """The API listens on the local network for phones, but sign-in codes must not leak to it."""
+    if request.remote_addr != "127.0.0.1":
+        message = "The /dev routes answer only on the machine that runs the server."
+        raise ApiError(HTTPStatus.FORBIDDEN, "loopback_only", message)
 
 
 def get_user(email: str) -> User:

@@ -64,6 +64,12 @@ def test_unknown_email_is_not_found(client, path):
     assert client.get(path, query_string={"email": EMAIL}).status_code == 404
 
 
+def test_client_on_another_host_is_refused(client):
+    response = client.get("/dev", environ_base={"REMOTE_ADDR": "192.0.2.1"})
+
+    assert response.status_code == 403
+
+
 def test_close_week_closes_the_open_week_now(client, user):
     week = user.current_week
 
