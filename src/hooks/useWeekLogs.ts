@@ -12,7 +12,7 @@ import type { DailyTotals, LogEntry, RejectedEntry } from '@/lib/logs/entries';
 import { useLogEngine } from './useLogEngine';
 import { useOpenWeek } from './useOpenWeek';
 
-export interface WeekLogs {
+interface WeekLogs {
   /** Pending and synced entries from the open week's start on, oldest first. */
   entries: LogEntry[];
   /** Of any week. They count toward nothing until the user moves them. */

@@ -37,7 +37,7 @@ def write_log(user: User, log: HabitLogInput, now: datetime, *, is_deleted: bool
 
 
 def insert_late_logs(user: User, logs: list[HabitLogInput], now: datetime) -> None:
-    """Fill habit-days of a closed week for a revision; a repeated entry changes nothing.
+    """Fill habit-days of a closed week for a revision, never replacing an entry.
 
     The caller checks that each date is in the revised week and that its habit-day is empty.
     """

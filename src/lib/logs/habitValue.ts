@@ -5,7 +5,7 @@ import type { HabitType } from '@/lib/api/generated';
 import { formatNumber } from '@/lib/format';
 import { HABIT_RULES } from '@/lib/habits';
 
-export type ParsedValue = { value: number; error: null } | { value: null; error: string };
+type ParsedValue = { value: number; error: null } | { value: null; error: string };
 
 /** Arabic, Persian, Devanagari, Bengali, Thai, Myanmar and fullwidth digits follow these. */
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10];
