@@ -1,0 +1,62 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import { mockApi } from '@/testing/mockApi';
+import { renderInApp } from '@/testing/render';
+
+import { SettingsScreen } from './SettingsScreen';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('shows the app version', async () => {
+  await renderInApp(<SettingsScreen />);
+
+  expect(await screen.findByText('Morrow 1.2.3')).toBeOnTheScreen();
+});
+
+test('offline, says that changes need a connection', async () => {
+  await renderInApp(<SettingsScreen />);
+  await screen.findByText('user@example.com');
+
+  await act(async () => onlineManager.setOnline(false));
+
+  expect(screen.getByText(/Changes here need a connection/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Terms', '/terms'],
+  ['Privacy', '/privacy'],
+])('%s opens %s', async (name, path) => {
+  await renderInApp(<SettingsScreen />);
+
+  await pressButton(name);
+
+  expect(openBrowserAsync).toHaveBeenCalledWith(path);
+});
+
+test('shares the exported logs', async () => {
+  mockApi.onGet('/logs/export').reply(200, 'date,type,value');
+  const { services } = await renderInApp(<SettingsScreen />);
+
+  await pressButton(/Export logs/);
+
+  await waitFor(() =>
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.any(String), 'text/csv'),
+  );
+});
+
+test('deletes all portraits after confirmation', async () => {
+  mockApi.onDelete('/portraits').reply(204);
+  await renderInApp(<SettingsScreen />);
+
+  await pressButton('Delete portraits');
+  await pressButton('Delete all');
+
+  expect(await screen.findByText('Your portraits are deleted.')).toBeOnTheScreen();
+});
