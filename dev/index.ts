@@ -1,7 +1,7 @@
-import type { DeviceServices } from '@/lib/services';
+import type { DeviceServices, Services } from '@/lib/services';
 import { registerApp } from '@/registerApp';
 import Constants from 'expo-constants';
-import { AppRegistry, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { DevOverlays } from './DevOverlays';
 import { createFakeBilling } from './FakeBilling';
@@ -28,10 +28,11 @@ function createDeviceServices(): DeviceServices {
 const apiUrl = getApiUrl();
 const deviceServices = createDeviceServices();
 
-AppRegistry.setWrapperComponentProvider(() => DevOverlays);
-registerApp({
+const services: Services = {
   ...deviceServices,
   ...createNotificationServices(apiUrl, deviceServices.tokenStore),
   apiUrl,
   createBilling: createFakeBilling,
-});
+};
+
+registerApp(services, DevOverlays);

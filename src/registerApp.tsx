@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 
 import { CrashBoundary } from '@/components/crash/CrashBoundary';
 import { ServicesContext } from '@/hooks/useServices';
@@ -10,7 +11,10 @@ import type { Services } from '@/lib/services';
 
 const routes = require.context('./app');
 
-export function registerApp(services: Services): void {
+export function registerApp(
+  services: Services,
+  Wrapper: ComponentType<PropsWithChildren> = Fragment,
+): void {
   const reportError = createCrashReporter(services.apiUrl);
   installGlobalErrorHandler(reportError);
   trackConnectivity(services.apiUrl);
@@ -19,7 +23,9 @@ export function registerApp(services: Services): void {
     return (
       <CrashBoundary reportError={reportError}>
         <ServicesContext value={services}>
-          <ExpoRoot context={routes} />
+          <Wrapper>
+            <ExpoRoot context={routes} />
+          </Wrapper>
         </ServicesContext>
       </CrashBoundary>
     );
