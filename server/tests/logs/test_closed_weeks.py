@@ -141,10 +141,12 @@ def insert_revision_log(user, body):
     db.session.commit()
 
 
-def test_revision_log_is_stored_as_late(user, device, close_week):
+def test_repeated_revision_log_is_stored_once_as_late(user, device, close_week):
     close_week()
+    body = build_body(updated_at=AFTER_CLOSE)
 
-    insert_revision_log(user, build_body(updated_at=AFTER_CLOSE))
+    insert_revision_log(user, body)
+    insert_revision_log(user, body)
 
     assert [log["isLate"] for log in list_logs(device)] == [True]
 
