@@ -5,7 +5,6 @@ import os
 import socket
 import subprocess
 import sys
-import time
 from contextlib import ExitStack
 from pathlib import Path
 
@@ -16,8 +15,8 @@ from websocket import create_connection
 from morrow.auth.tokens import authenticate_token
 from morrow.realtime import disconnect_auth_session, disconnect_user, emit_to_user
 from tests.factories import create_auth_headers, insert_user
+from tests.polling import TIMEOUT_SECONDS, wait_until
 
-TIMEOUT_SECONDS = 30
 # Prefixes of Socket.IO packets inside Engine.IO messages.
 CONNECT = "40"
 DISCONNECT = "41"
@@ -66,12 +65,6 @@ def connect_token(open_socket, settings):
         return connection
 
     return connect_and_wait
-
-
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not predicate():
-        assert time.monotonic() < deadline, f"predicate is false after {TIMEOUT_SECONDS} seconds"
 
 
 def create_token(user):
