@@ -4,11 +4,12 @@ import { useEffect } from 'react';
 
 import { translate } from '@/i18n';
 import { refreshUserAndWeeks } from '@/lib/api/queryKeys';
-import { showToast } from '@/lib/toastStore';
+import { hideToast, showToast } from '@/lib/toastStore';
 
 import { useServices } from './useServices';
 
 function openReveal(weekId: string): void {
+  hideToast();
   // From a screen above the tabs, `navigate` alone would push a second tab navigator.
   if (router.canDismiss()) {
     router.dismissAll();

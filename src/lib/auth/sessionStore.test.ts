@@ -69,6 +69,16 @@ test.each(['signedOut', 'expired', 'accountDeleted'])(
   },
 );
 
+test('a sign-out deletes durable data even if a 401 arrives first', async () => {
+  const { session } = await signIn();
+  mockApi.onGet('/me').reply(401, { code: 'invalid_token' });
+  await sendFailingRequest(session);
+
+  await session.end('signedOut');
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
 test('a 401 for an earlier session does not end the current one', async () => {
   const { session, store } = await signIn();
   await store.getState().startSession(buildToken('b'));

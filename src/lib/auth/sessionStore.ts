@@ -39,7 +39,9 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       const isActive = (): boolean => get().session?.token === token;
 
       async function end(reason: SessionEndReason): Promise<void> {
-        if (!isActive()) {
+        // A concurrent request's 401 may arrive before the response to a sign-out.
+        const supersedesExpiry = reason === 'signedOut' && get().endReason === 'expired';
+        if (!isActive() && !supersedesExpiry) {
           return;
         }
         set({ session: null, endReason: reason });
