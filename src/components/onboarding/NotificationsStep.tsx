@@ -1,16 +1,12 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import BellOff from 'lucide-react-native/icons/bell-off';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionColumn } from '@/components/ui/ActionColumn';
-import { ArchOutline } from '@/components/ui/ArchOutline';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CenteredHeading } from '@/components/ui/CenteredHeading';
-import { Icon } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
 import { InlineError } from '@/components/ui/InlineError';
 import { SPACING } from '@/constants/layout';
@@ -22,9 +18,7 @@ import { updateMe } from '@/lib/api/generated';
 import type { UserPatch } from '@/lib/api/generated';
 import { DEFAULT_REMINDER_TIME, getFirstIncompleteStep } from '@/lib/onboarding';
 
-const MAX_ARCH_WIDTH = 160;
-/** The approximate height of everything else, which the arch leaves free. */
-const CONTENT_HEIGHT = 470;
+import { NotificationIllustration } from './NotificationIllustration';
 
 /** The last step: either button completes onboarding, and the navigator then opens Home. */
 export function NotificationsStep(): ReactElement {
@@ -34,7 +28,6 @@ export function NotificationsStep(): ReactElement {
   const isBlocked = status === 'blocked';
   const { mutate: updateUser, isPending, error, variables } = useUserMutation<UserPatch>(updateMe);
   const isSavingReminder = isPending && variables.reminderTime !== undefined;
-  const archWidth = Math.min(MAX_ARCH_WIDTH, 0.6 * (useWindowDimensions().height - CONTENT_HEIGHT));
 
   async function allowNotifications(): Promise<void> {
     const newStatus = await requestPermission();
@@ -54,11 +47,7 @@ export function NotificationsStep(): ReactElement {
         title={translate('onboarding.notifications.title')}
         message={translate(`onboarding.notifications.${isBlocked ? 'blocked' : 'message'}`)}
       />
-      <View style={styles.illustration}>
-        <ArchOutline width={archWidth}>
-          <Icon icon={isBlocked ? BellOff : BellRing} color="accent" size={0.4 * archWidth} />
-        </ArchOutline>
-      </View>
+      <NotificationIllustration isBlocked={isBlocked} />
       <Card style={styles.card}>
         <InfoRow
           icon={Sparkles}
@@ -93,6 +82,5 @@ export function NotificationsStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   card: { gap: SPACING.md, marginBottom: SPACING.sm },
 });

@@ -1,22 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Path, Svg } from 'react-native-svg';
 
-import { RADIUS, SCREEN_MARGIN } from '@/constants/layout';
+import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { createStyleHook, useColors } from '@/hooks/useColors';
+import { useFreeHeight } from '@/hooks/useFreeHeight';
 
 /** Paths in a 100 by 100 view box. */
 const SQUARE_PATH = 'M0 0H100V100H0Z';
 const ARCH_PATH = 'M15 39a35 35 0 0 1 70 0V91.5a4.5 4.5 0 0 1-4.5 4.5H19.5A4.5 4.5 0 0 1 15 91.5Z';
 
 /** The approximate height of the heading and the buttons, which the viewport leaves free. */
-const CONTENT_HEIGHT = 332;
+const CONTENT_HEIGHT = 348;
 
 export function useViewportSide(): number {
-  const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  return Math.min(width - 2 * SCREEN_MARGIN, height - insets.top - insets.bottom - CONTENT_HEIGHT);
+  const { width } = useWindowDimensions();
+  return Math.min(width - 2 * SCREEN_MARGIN, useFreeHeight(CONTENT_HEIGHT));
 }
 
 interface ArchViewportProps {
@@ -48,6 +47,7 @@ export function ArchViewport({ children, cornerControl }: ArchViewportProps): Re
 const useStyles = createStyleHook((colors) => ({
   viewport: {
     alignSelf: 'center',
+    marginTop: SPACING.sm,
     overflow: 'hidden',
     borderRadius: RADIUS.tabBar,
     backgroundColor: colors.stageBottom,

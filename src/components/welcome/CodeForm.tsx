@@ -11,7 +11,7 @@ import { SPACING } from '@/constants/layout';
 import { useCooldown } from '@/hooks/useCooldown';
 import { useCodeRequest, useCodeVerification } from '@/hooks/useSignIn';
 import { translate } from '@/i18n';
-import { isTransientError } from '@/lib/api/errors';
+import { isNetworkError } from '@/lib/api/errors';
 import { CODE_DIGIT_COUNT, describeSignInError, requiresNewCode } from '@/lib/auth/signIn';
 
 import { CodeField } from './CodeField';
@@ -34,8 +34,8 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   function verifyCode(completeCode: string): void {
     resend.reset();
     verification.mutate(completeCode, {
-      // A code that the server never judged stays in the field for another attempt.
-      onError: (failure) => setCode(isTransientError(failure) ? completeCode : ''),
+      // After a network error, the code stays in the field for another attempt.
+      onError: (failure) => setCode(isNetworkError(failure) ? completeCode : ''),
     });
   }
 

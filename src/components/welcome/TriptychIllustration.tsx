@@ -13,7 +13,7 @@ interface TriptychIllustrationProps {
 /** Worst, Prediction and Best as three silhouettes. */
 export function TriptychIllustration({ height }: TriptychIllustrationProps): ReactElement {
   const sideArch = (
-    <PortraitFrame width={height * 0.33} height={height * 0.68}>
+    <PortraitFrame width={height * 0.34} height={height * 0.6}>
       <Silhouette />
     </PortraitFrame>
   );

@@ -11,31 +11,38 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { useFreeHeight } from '@/hooks/useFreeHeight';
 import { useSessionState } from '@/hooks/useSession';
 import { translate } from '@/i18n';
 
 import { TriptychIllustration } from './TriptychIllustration';
 
+const NARROW_WIDTH = 360;
 const MAX_ILLUSTRATION_HEIGHT = 252;
 /** The approximate heights of everything else, which the illustration leaves free. */
-const CONTENT_HEIGHT = 400;
+const CONTENT_HEIGHT = 380;
 const NOTICE_HEIGHT = 72;
 
 export function WelcomeScreen(): ReactElement {
   const { endReason } = useSessionState();
-  const { height } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const hasNotice = endReason === 'expired' || endReason === 'accountDeleted';
-  const freeHeight = height - CONTENT_HEIGHT - (hasNotice ? NOTICE_HEIGHT : 0);
+  const freeHeight = useFreeHeight(CONTENT_HEIGHT + (hasNotice ? NOTICE_HEIGHT : 0));
 
   return (
     <Screen>
       <Logo />
       <View style={styles.hero}>
         <TriptychIllustration height={Math.min(MAX_ILLUSTRATION_HEIGHT, freeHeight)} />
-        <Text role="heading" variant="title" isCentered style={styles.title}>
+        <Text
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          isCentered
+          style={styles.title}
+        >
           {translate('welcome.title')}
         </Text>
-        <Text variant="lead" color="onBackgroundMuted" isCentered>
+        <Text variant={isNarrow ? 'body' : 'lead'} color="onBackgroundMuted" isCentered>
           {translate('welcome.message')}
         </Text>
       </View>

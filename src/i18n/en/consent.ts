@@ -7,9 +7,9 @@ export const consent = {
   },
   when: {
     title: 'When',
-    message: 'On Sunday at 7 PM, when you upgrade, and when you ask for a portrait.',
+    message: 'On Sunday at 7 PM, when you upgrade, and when you ask for a\u00A0portrait.',
   },
-  never: { title: 'Never', message: 'Sold, shared with anyone else or used for training.' },
+  never: { title: 'Never', message: 'Sold, shared with anyone else or used for\u00A0training.' },
   revoke: {
     title: 'Change your mind',
     message: 'Turn it off any time in Settings. Logging works either way.',

@@ -38,14 +38,13 @@ export const photo = {
     moveDown: 'Move down',
   },
   errors: {
-    unreadable: 'We couldn’t open that photo. Try another one.',
+    unreadable: 'That photo won’t open. Try another.',
     cameraFailed: 'The camera isn’t working right now. Try again, or choose from your library.',
     noFace: 'We couldn’t find a face. Zoom in on yours, or try a brighter photo.',
     tooLarge: 'That photo is too large. Try another one, up to 5 MB.',
     unsupportedFormat: 'We can’t use that kind of file. Try another photo.',
     corrupt: 'That photo arrived damaged. Try again, or use another one.',
     consentRequired: 'AI portraits are off. Turn them on in Settings, then add your photo.',
-    uploadFailed:
-      'The upload didn’t finish. Your photo is still here: check your connection and retry.',
+    uploadFailed: 'The upload didn’t finish. Check your connection and retry.',
   },
 };

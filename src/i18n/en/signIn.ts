@@ -2,8 +2,7 @@ export const signIn = {
   offline: 'You’re offline. Connect to sign in.',
   email: {
     title: 'What’s your email?',
-    message:
-      'We’ll send you a six-digit code. No password needed, whether you’re new or returning.',
+    message: 'New or returning, we’ll send you a code.\nNo password needed.',
     label: 'Email',
     placeholder: 'you@example.com',
     submit: 'Send code',
@@ -14,11 +13,11 @@ export const signIn = {
     title: 'Check your inbox',
     message: 'Enter the code we sent to\n%{email}',
     label: 'Six-digit code',
-    hint: 'It works for 10 minutes. Not there? Check your spam folder.',
+    hint: 'It works for 10 minutes. Check spam, too.',
     submit: 'Sign in',
     submitting: 'Signing in…',
     resend: 'Send a new code',
-    resendCountdown: 'New code in %{seconds} s',
+    resendCountdown: 'Resend in %{seconds} s',
     resent: 'A new code is on its way. Use the newest email.',
     changeEmail: 'Use a different email',
   },
