@@ -5,6 +5,9 @@ import { cacheEntitlement } from '@/lib/billing/entitlementCache';
 
 import { useBilling } from './useBilling';
 
+/** Within the server's limit of 60 submissions an hour, even if one is never accepted. */
+const REPLAY_INTERVAL_MS = 120_000;
+
 /** Delivers purchases that complete outside the Paywall, or whose submission failed. */
 export function useTransactionSync(): void {
   const billing = useBilling();
@@ -13,7 +16,7 @@ export function useTransactionSync(): void {
     mutationFn: async () => cacheEntitlement(queryClient, await billing.getEntitlement()),
   });
 
-  // As an always-stale query, the replay runs at launch, at sign-in, on foreground and on reconnect.
+  // Being always stale, the query also runs at launch, at sign-in, on foreground and on reconnect.
   useQuery({
     queryKey: ['transactionReplay'],
     queryFn: async () => {
@@ -24,6 +27,7 @@ export function useTransactionSync(): void {
       return wasAnyAccepted;
     },
     staleTime: 0,
+    refetchInterval: REPLAY_INTERVAL_MS,
     retry: false,
     meta: { isVolatile: true },
   });

@@ -1,8 +1,9 @@
 import { useDeviceRegistration } from '@/hooks/useDeviceRegistration';
+import { useEntitlementExpiry } from '@/hooks/useEntitlementExpiry';
 import { usePhotoFileCleanup } from '@/hooks/usePhotoFileCleanup';
+import { usePortraitFileCleanup } from '@/hooks/usePortraitFileCleanup';
 import { usePushEvents } from '@/hooks/usePushEvents';
 import { useReminderSchedule } from '@/hooks/useReminderSchedule';
-import { usePortraitFileCleanup } from '@/hooks/usePortraitFileCleanup';
 import { useTimezoneSync } from '@/hooks/useTimezoneSync';
 import { useTransactionSync } from '@/hooks/useTransactionSync';
 import { useWeekEvents } from '@/hooks/useWeekEvents';
@@ -12,6 +13,7 @@ export function AccountEffects(): null {
   useWeekEvents();
   useTimezoneSync();
   useTransactionSync();
+  useEntitlementExpiry();
   useDeviceRegistration();
   usePushEvents();
   useReminderSchedule();

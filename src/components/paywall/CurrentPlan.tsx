@@ -10,17 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { useUser } from '@/hooks/useUser';
 import { translate } from '@/i18n';
-import type { Entitlement } from '@/lib/api/generated';
+import { describePlanTerm } from '@/lib/billing/planTerm';
 import { openSubscriptionManagement } from '@/lib/billing/subscriptionManagement';
-import { formatDate } from '@/lib/format';
-
-function describeTerm({ expiresAt, willRenew }: Entitlement): string {
-  if (expiresAt === null) {
-    return translate('paywall.proLifetime');
-  }
-  const date = formatDate(expiresAt, 'full');
-  return translate(willRenew ? 'paywall.proRenews' : 'paywall.proEnds', { date });
-}
 
 export function CurrentPlan({ onDone }: { onDone: () => void }): ReactElement {
   const { entitlement } = useUser();
@@ -33,7 +24,7 @@ export function CurrentPlan({ onDone }: { onDone: () => void }): ReactElement {
             <Text variant="bodyStrong">{translate(`paywall.plans.${entitlement.plan}.name`)}</Text>
           )}
           <Text variant="caption" color="onBackgroundMuted">
-            {describeTerm(entitlement)}
+            {describePlanTerm(entitlement)}
           </Text>
         </View>
       </Card>

@@ -149,13 +149,14 @@ describe('purchase', () => {
     expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
   });
 
-  it('says not to buy again while the server cannot confirm the payment', async () => {
+  it('prevents a second payment while the server cannot confirm the payment', async () => {
     mockApi.onPost('/purchases').reply(503, { code: 'store_unavailable' });
     await renderPaywall();
 
     await pressButton('Continue');
 
     expect(await screen.findByText(/no need to buy again/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 });
 

@@ -33,7 +33,7 @@ export function PlanOffer(): ReactElement {
           products={products}
           notice={notice}
           isPurchasing={runningAction === 'purchase'}
-          isDisabled={checkout.isPending}
+          isDisabled={checkout.isPending || status === 'unverified'}
           onPurchase={(planId) => checkout.mutate({ type: 'purchase', planId })}
         />
       ) : (

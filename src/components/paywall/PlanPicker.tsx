@@ -61,16 +61,10 @@ export function PlanPicker({
             isDisabled={isDisabled}
             onPress={() => onPurchase(selected.planId)}
           />
-          <View>
-            <Text variant="footnote" color="onBackgroundMuted" isCentered>
-              {translate(`paywall.plans.${selected.planId}.terms`, {
-                price: selected.displayPrice,
-              })}
-            </Text>
-            <Text variant="footnote" color="onBackgroundMuted" isCentered>
-              {translate('paywall.loggingStaysFree')}
-            </Text>
-          </View>
+          <Text variant="footnote" color="onBackgroundMuted" isCentered style={styles.terms}>
+            {translate(`paywall.plans.${selected.planId}.terms`, { price: selected.displayPrice })}{' '}
+            {translate('paywall.loggingStaysFree')}
+          </Text>
         </View>
       )}
     </>
@@ -95,6 +89,7 @@ export function PlanPickerSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  terms: { paddingHorizontal: SPACING.xl },
   optionSkeleton: { height: PLAN_OPTION_HEIGHT, borderRadius: RADIUS.button },
   // The bottom margin is the height of the terms, so nothing moves when the plans arrive.
   buttonSkeleton: {
