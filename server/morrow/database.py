@@ -42,6 +42,15 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def enable_autocommit() -> None:
+    """Run the session's statements without a transaction. Call it before the first statement.
+
+    Under READ COMMITTED, each read takes its own snapshot either way. This saves the round trips
+    of BEGIN and ROLLBACK, and psycopg discards its prepared statements at every ROLLBACK.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Call `callback` once the current transaction commits; a rollback discards it.
 

@@ -1,7 +1,10 @@
 """Bearer authentication of routes, and access to the authenticated user."""
 
-from apiflask import HTTPTokenAuth
-from flask import request
+from collections.abc import Callable
+from typing import ParamSpec, TypeVar
+
+from apiflask import HTTPError, HTTPTokenAuth
+from flask import Response, request
 
 from morrow.api.errors import build_error_response
 from morrow.auth.models import AuthSession
@@ -9,16 +12,43 @@ from morrow.auth.tokens import (
     AccountDeletedError,
     InvalidTokenError,
     TokenClaims,
-    authenticate_token,
     decode_token,
+    load_auth_session,
+    lock_token_user,
 )
-from morrow.database import db
+from morrow.database import db, enable_autocommit
 from morrow.users.locking import lock_user
 from morrow.users.models import User
 
+Parameters = ParamSpec("Parameters")
+Body = TypeVar("Body")
+
 token_auth = HTTPTokenAuth()
-token_auth.verify_token(authenticate_token)
-token_auth.error_processor(lambda error: build_error_response(InvalidTokenError()))
+locking_auth = HTTPTokenAuth()
+
+
+def authenticate_request(token: str) -> AuthSession:
+    claims = decode_token(token)
+    # A GET route neither writes nor locks.
+    if request.method == "GET":
+        enable_autocommit()
+    return load_auth_session(claims)
+
+
+def build_missing_token_response(error: HTTPError) -> Response:
+    return build_error_response(InvalidTokenError())
+
+
+token_auth.verify_token(authenticate_request)
+token_auth.error_processor(build_missing_token_response)
+locking_auth.verify_token(lock_token_user)
+locking_auth.error_processor(build_missing_token_response)
+
+
+def require_locked_user(view: Callable[Parameters, Body]) -> Callable[Parameters, Body]:
+    """Authenticate a hot write and take the user's lock, in one query instead of two."""
+    protected_view: Callable[Parameters, Body] = locking_auth.login_required(view)
+    return protected_view
 
 
 def get_token_claims() -> TokenClaims:
@@ -37,6 +67,14 @@ def get_current_session() -> AuthSession:
 
 def get_current_user() -> User:
     return get_current_session().user
+
+
+def get_locked_user() -> User:
+    """Return the user of a route behind `require_locked_user`."""
+    user = locking_auth.current_user
+    if not isinstance(user, User):
+        raise InvalidTokenError
+    return user
 
 
 def lock_current_user() -> User:

@@ -6,6 +6,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 import jwt
+from sqlalchemy import bindparam, select
 
 from morrow.api.errors import ApiError
 from morrow.auth.models import AuthSession
@@ -14,6 +15,14 @@ from morrow.database import db
 from morrow.users.models import User
 
 TOKEN_LIFETIME = timedelta(days=180)
+
+AUTH_SESSION_QUERY = select(AuthSession).where(AuthSession.id == bindparam("auth_session_id"))
+LOCK_TOKEN_USER_QUERY = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"))
+    .with_for_update(key_share=True, of=User)
+)
 
 
 class InvalidTokenError(ApiError):
@@ -63,8 +72,21 @@ def build_revocation_error(claims: TokenClaims) -> ApiError:
 
 
 def authenticate_token(token: str) -> AuthSession:
-    claims = decode_token(token)
-    auth_session = db.session.get(AuthSession, claims.auth_session_id)
+    return load_auth_session(decode_token(token))
+
+
+def load_auth_session(claims: TokenClaims) -> AuthSession:
+    parameters = {"auth_session_id": claims.auth_session_id}
+    auth_session = db.session.scalar(AUTH_SESSION_QUERY, parameters)
     if auth_session is None:
         raise build_revocation_error(claims)
     return auth_session
+
+
+def lock_token_user(token: str) -> User:
+    """Authenticate and take the lock of `lock_user` in one statement, which must be the first."""
+    claims = decode_token(token)
+    user = db.session.scalar(LOCK_TOKEN_USER_QUERY, {"auth_session_id": claims.auth_session_id})
+    if user is None:
+        raise build_revocation_error(claims)
+    return user

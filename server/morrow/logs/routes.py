@@ -6,7 +6,7 @@ from sqlalchemy import Select, select
 
 from morrow.api.errors import InvalidFieldsError
 from morrow.api.files import FILE_SCHEMA
-from morrow.auth.guard import get_current_session, lock_current_user, token_auth
+from morrow.auth.guard import get_current_session, get_locked_user, require_locked_user, token_auth
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.logs import schemas
@@ -39,12 +39,13 @@ def export_logs() -> Response:
 
 
 @blueprint.post("/logs")
-@blueprint.auth_required(token_auth)
+@blueprint.doc(security=token_auth.name)
+@require_locked_user
 @blueprint.input(schemas.HabitLogInput)
 @blueprint.output(schemas.HabitLog)
 def create_log(json_data: schemas.HabitLogInput) -> schemas.HabitLog:
     """Store an entry and return its winning version. Repeating the request changes nothing."""
-    appended_log = append_log(get_current_session().user_id, json_data, get_now())
+    appended_log = append_log(get_locked_user().id, json_data, get_now())
     if appended_log is None:
         return commit_write(json_data.id, json_data, is_deleted=False)
     db.session.commit()
@@ -52,7 +53,8 @@ def create_log(json_data: schemas.HabitLogInput) -> schemas.HabitLog:
 
 
 @blueprint.put("/logs/<uuid:log_id>")
-@blueprint.auth_required(token_auth)
+@blueprint.doc(security=token_auth.name)
+@require_locked_user
 @blueprint.input(schemas.HabitLogInput)
 @blueprint.output(schemas.HabitLog)
 def update_log(log_id: UUID, json_data: schemas.HabitLogInput) -> schemas.HabitLog:
@@ -61,7 +63,8 @@ def update_log(log_id: UUID, json_data: schemas.HabitLogInput) -> schemas.HabitL
 
 
 @blueprint.delete("/logs/<uuid:log_id>")
-@blueprint.auth_required(token_auth)
+@blueprint.doc(security=token_auth.name)
+@require_locked_user
 @blueprint.input(schemas.HabitLogInput)
 @blueprint.output(schemas.HabitLog)
 def delete_log(log_id: UUID, json_data: schemas.HabitLogInput) -> schemas.HabitLog:
@@ -81,6 +84,6 @@ def select_own_logs(*, include_deleted: bool) -> Select[HabitLog]:
 def commit_write(log_id: UUID, log: schemas.HabitLogInput, *, is_deleted: bool) -> schemas.HabitLog:
     if log.id != log_id:
         raise InvalidFieldsError({"id": f"id must equal the ID in the path, {log_id}"})
-    winner = write_log(lock_current_user(), log, get_now(), is_deleted=is_deleted)
+    winner = write_log(get_locked_user(), log, get_now(), is_deleted=is_deleted)
     db.session.commit()
     return schemas.HabitLog.model_validate(winner)

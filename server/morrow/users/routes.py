@@ -2,7 +2,7 @@ from apiflask import APIBlueprint, EmptySchema
 
 from morrow.auth.guard import get_current_user, get_token_claims, lock_current_user, token_auth
 from morrow.clock import get_now
-from morrow.database import db
+from morrow.database import db, enable_autocommit
 from morrow.users import schemas
 from morrow.users.consent import grant_consent, revoke_consent
 from morrow.users.deletion import delete_account
@@ -16,7 +16,9 @@ blueprint = APIBlueprint("users", __name__)
 @blueprint.output(schemas.User)
 def get_me() -> schemas.User:
     # `load_profile` authenticates, so `auth_required` would only add a query.
-    return load_profile(get_token_claims(), get_now())
+    claims = get_token_claims()
+    enable_autocommit()
+    return load_profile(claims, get_now())
 
 
 @blueprint.patch("/me")

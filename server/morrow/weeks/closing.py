@@ -1,56 +1,62 @@
+"""Closes the due weeks of many users with a fixed number of statements."""
+
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased, joinedload
 
 from morrow.database import db
 from morrow.rendering.scheduling import schedule_reveal
-from morrow.users.locking import lock_user
+from morrow.users.locking import lock_users
 from morrow.users.models import User
 from morrow.weeks.calendar import compute_ends_at, compute_next_start_date
-from morrow.weeks.freezing import apply_figures, build_figures
+from morrow.weeks.freezing import compute_figures, load_daily_totals, store_figures
 from morrow.weeks.models import Week, WeekStatus
 
-# Loads in one round trip every row that the close and `schedule_reveal` read.
-ACCOUNT_QUERY = (
-    select(User)
-    .where(User.id == bindparam("user_id"))
-    .options(
-        joinedload(User.consent),
-        joinedload(User.targets),
-        joinedload(User.entitlement),
-        joinedload(User.photo),
-        joinedload(User.current_week),
+EarlierWeek = aliased(Week)
+PREVIOUS_SCORE_QUERY = (
+    select(EarlierWeek.score)
+    .where(
+        EarlierWeek.user_id == Week.user_id,
+        EarlierWeek.start_date < Week.start_date,
+        EarlierWeek.logged_count > 0,
     )
+    .order_by(EarlierWeek.start_date.desc())
+    .limit(1)
+)
+# Loads in one round trip every row that the close and `schedule_reveal` read, except the logs.
+DUE_WEEKS_QUERY = (
+    select(User, Week, PREVIOUS_SCORE_QUERY.scalar_subquery())
+    .join(User.current_week)
+    .where(User.id.in_(bindparam("user_ids")), Week.ends_at <= bindparam("now"))
+    .options(joinedload(User.consent), joinedload(User.targets), joinedload(User.photo))
 )
 
 
-def close_week(user: User, week: Week, now: datetime) -> Week:
-    """Freeze the open `week`, schedule its reveal and return the week that opens."""
-    apply_figures(week, build_figures(user, week))
-    week.status = WeekStatus.CLOSED
-    schedule_reveal(user, week, now)
-
+def open_next_week(user: User, week: Week) -> None:
     start_date = compute_next_start_date(week.start_date)
     ends_at = compute_ends_at(start_date, user.timezone)
-    next_week = Week(user_id=user.id, start_date=start_date, ends_at=ends_at)
-    db.session.add(next_week)
-    db.session.flush()
-    return next_week
+    db.session.add(Week(user_id=user.id, start_date=start_date, ends_at=ends_at))
+
+
+def close_due_weeks_of_users(user_ids: Sequence[UUID], now: datetime) -> list[Week]:
+    """Lock the users, then close and return, oldest first, each week that ended by `now`."""
+    # A separate statement, since joins in the locking one would read the state before the wait.
+    lock_users(user_ids)
+    closed_weeks = []
+    # After an outage, the week that opens is due as well.
+    while rows := db.session.execute(DUE_WEEKS_QUERY, {"user_ids": user_ids, "now": now}).all():
+        daily_totals = load_daily_totals([row.Week.id for row in rows])
+        for user, week, previous_score in rows:
+            store_figures(week, compute_figures(user, week, daily_totals[week.id]), previous_score)
+            week.status = WeekStatus.CLOSED
+            schedule_reveal(user, week, now)
+            open_next_week(user, week)
+            closed_weeks.append(week)
+    return closed_weeks
 
 
 def close_due_weeks(user_id: UUID, now: datetime) -> list[Week]:
-    """Lock the user, then close and return, oldest first, each week that ended by `now`."""
-    if lock_user(user_id) is None:
-        return []
-    # A separate statement, since joins in the locking one would read the state before the wait.
-    user = db.session.scalars(ACCOUNT_QUERY, {"user_id": user_id}).one()
-
-    closed_weeks = []
-    week = user.current_week
-    while week.ends_at <= now:
-        closed_weeks.append(week)
-        week = close_week(user, week, now)
-    db.session.expire(user, ["current_week"])
-    return closed_weeks
+    return close_due_weeks_of_users([user_id], now)

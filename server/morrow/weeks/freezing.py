@@ -1,6 +1,9 @@
 """Turns a week's logs into the figures that the close freezes and a revision replaces."""
 
-from sqlalchemy import bindparam, func, select
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Integer, bindparam, func, select, type_coerce
 
 from morrow.database import db
 from morrow.logs.habits import HabitType
@@ -8,32 +11,34 @@ from morrow.logs.models import HabitLog
 from morrow.users.models import User
 from morrow.weeks.calendar import DAYS_PER_WEEK, compute_end_date, compute_local_date
 from morrow.weeks.figures import Drift, WeekFigures, classify_drift
-from morrow.weeks.models import Week, WeekStatus
+from morrow.weeks.models import Week
 from morrow.weeks.queries import find_next_week_with_data, find_previous_week_with_data
 
+DailyTotals = dict[HabitType, list[float | None]]
+
+DAY_INDEX = type_coerce(HabitLog.date - Week.start_date, Integer)
 DAILY_TOTALS_QUERY = (
-    select(HabitLog.type, HabitLog.date, func.sum(HabitLog.value))
+    select(Week.id, HabitLog.type, DAY_INDEX, func.sum(HabitLog.value))
+    .join(HabitLog, HabitLog.user_id == Week.user_id)
     .where(
-        HabitLog.user_id == bindparam("user_id"),
-        HabitLog.date.between(bindparam("start_date"), bindparam("end_date")),
+        Week.id.in_(bindparam("week_ids")),
+        HabitLog.date >= Week.start_date,
+        HabitLog.date < Week.start_date + DAYS_PER_WEEK,
         ~HabitLog.is_deleted,
     )
-    .group_by(HabitLog.type, HabitLog.date)
+    .group_by(Week.id, HabitLog.type, HabitLog.date)
 )
 
 
-def load_daily_totals(week: Week) -> dict[HabitType, list[float | None]]:
-    parameters = {
-        "user_id": week.user_id,
-        "start_date": week.start_date,
-        "end_date": compute_end_date(week.start_date),
+def load_daily_totals(week_ids: Sequence[UUID]) -> dict[UUID, DailyTotals]:
+    """Sum every entry dated in each week, late logs included."""
+    totals_by_week: dict[UUID, DailyTotals] = {
+        week_id: {habit: [None] * DAYS_PER_WEEK for habit in HabitType} for week_id in week_ids
     }
-    daily_totals: dict[HabitType, list[float | None]] = {
-        habit: [None] * DAYS_PER_WEEK for habit in HabitType
-    }
-    for habit, day, total in db.session.execute(DAILY_TOTALS_QUERY, parameters):
-        daily_totals[habit][(day - week.start_date).days] = total
-    return daily_totals
+    rows = db.session.execute(DAILY_TOTALS_QUERY, {"week_ids": week_ids})
+    for week_id, habit, day_index, total in rows:
+        totals_by_week[week_id][habit][day_index] = total
+    return totals_by_week
 
 
 def count_days_since_sign_up(user: User, week: Week) -> int:
@@ -45,10 +50,11 @@ def count_days_since_sign_up(user: User, week: Week) -> int:
 
 
 def build_figures(user: User, week: Week) -> WeekFigures:
-    """Build figures from every entry dated in `week`, late logs included.
+    return compute_figures(user, week, load_daily_totals([week.id])[week.id])
 
-    An open week takes the user's current targets; a closed week keeps its frozen ones.
-    """
+
+def compute_figures(user: User, week: Week, daily_totals: DailyTotals) -> WeekFigures:
+    """An open week takes the user's current targets; a closed week keeps its frozen ones."""
     if week.figures is None:
         targets = {
             HabitType.SLEEP: user.targets.sleep_hours,
@@ -60,7 +66,6 @@ def build_figures(user: User, week: Week) -> WeekFigures:
         targets = week.figures.targets
         min_day_count = week.figures.tracked_day_count
 
-    daily_totals = load_daily_totals(week)
     day_counts_since_logs = [
         DAYS_PER_WEEK - day_index
         for totals in daily_totals.values()
@@ -74,23 +79,30 @@ def build_figures(user: User, week: Week) -> WeekFigures:
     )
 
 
-def compute_drift(week: Week, previous_week: Week | None) -> Drift | None:
-    if previous_week is None or week.logged_count == 0:
+def compute_drift(week: Week, previous_score: float | None) -> Drift | None:
+    if previous_score is None or week.logged_count == 0:
         return None
-    return classify_drift(week.score, previous_week.score)
+    return classify_drift(week.score, previous_score)
 
 
-def apply_figures(week: Week, figures: WeekFigures) -> None:
-    """Store `figures` and what derives from them, including the drift of the next week with data.
+def store_figures(week: Week, figures: WeekFigures, previous_score: float | None) -> None:
+    """`previous_score` is that of the latest earlier week with data.
 
     For an open week, the caller changes `status` before the next flush.
     """
-    previous_week = find_previous_week_with_data(week)
-    next_week = None if week.status is WeekStatus.OPEN else find_next_week_with_data(week)
-
     week.figures = figures
     week.logged_count = figures.count_logged_habit_days()
     week.score = figures.compute_score()
-    week.drift = compute_drift(week, previous_week)
+    week.drift = compute_drift(week, previous_score)
+
+
+def apply_figures(week: Week, figures: WeekFigures) -> None:
+    """Replace the figures of a closed `week`, and update the drift of the next week with data."""
+    previous_week = find_previous_week_with_data(week)
+    next_week = find_next_week_with_data(week)
+
+    previous_score = None if previous_week is None else previous_week.score
+    store_figures(week, figures, previous_score)
     if next_week is not None:
-        next_week.drift = compute_drift(next_week, week if week.logged_count else previous_week)
+        latest_score = week.score if week.logged_count else previous_score
+        next_week.drift = compute_drift(next_week, latest_score)

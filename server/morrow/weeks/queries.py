@@ -6,7 +6,6 @@ from morrow.api.errors import NotFoundError
 from morrow.database import db
 from morrow.weeks.models import Week, WeekStatus
 
-# Built once: the close runs these for every user, and building costs as much as executing.
 WEEK_WITH_DATA_QUERY = (
     select(Week).where(Week.user_id == bindparam("user_id"), Week.logged_count > 0).limit(1)
 )

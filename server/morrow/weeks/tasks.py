@@ -7,20 +7,19 @@ from sqlalchemy import select
 
 from morrow.clock import get_now
 from morrow.database import db
-from morrow.weeks.closing import close_due_weeks
+from morrow.weeks.closing import close_due_weeks_of_users
 from morrow.weeks.models import Week, WeekStatus
 
 logger = logging.getLogger(__name__)
 
-# Users per transaction: enough to amortize the commit, few enough to hold their locks briefly.
-BATCH_SIZE = 20
+# Users per transaction: enough to amortize its statements, few enough to hold locks briefly.
+BATCH_SIZE = 50
 
 
 def close_batch(user_ids: Sequence[UUID]) -> None:
     """Close the users' due weeks in one transaction; after a failure, in one per user."""
     try:
-        for user_id in user_ids:
-            close_due_weeks(user_id, get_now())
+        close_due_weeks_of_users(user_ids, get_now())
         db.session.commit()
     except Exception:
         db.session.rollback()
@@ -34,7 +33,6 @@ def close_batch(user_ids: Sequence[UUID]) -> None:
 @shared_task
 def close_all_due_weeks() -> None:
     """Visit each user with a due week once. The next run retries a user who failed."""
-    # Ordering by `user_id` also gives concurrent scans one lock order, so they cannot deadlock.
     query = (
         select(Week.user_id)
         .where(Week.status == WeekStatus.OPEN, Week.ends_at <= get_now())
