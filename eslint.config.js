@@ -25,6 +25,7 @@ module.exports = defineConfig([
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       ...typescriptEslint.configs.strict.at(-1).rules,
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -38,7 +39,6 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
           'newlines-between': 'always',
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
         },
       ],
       'no-nested-ternary': 'error',

@@ -8,7 +8,7 @@ import { useOpenWeek } from '@/hooks/useOpenWeek';
 import { translate } from '@/i18n';
 import { createDraft, hasUnsavedInput } from '@/lib/logs/draft';
 import type { LogDraft } from '@/lib/logs/draft';
-import { hideToast, showToast } from '@/lib/toastStore';
+import { showToast } from '@/lib/toastStore';
 
 import { LogEntrySheet } from './LogEntrySheet';
 
@@ -19,7 +19,6 @@ export function LogEntrySheetProvider({ children }: PropsWithChildren): ReactEle
   const controls = useMemo(
     () => ({
       openLogEntry({ habit, date = defaultDate }: LogEntryRequest = {}) {
-        hideToast();
         setInitialDraft(createDraft(date, habit));
       },
     }),

@@ -1,5 +1,6 @@
 import { translate } from '@/i18n';
 import type { Entitlement } from '@/lib/api/generated';
+import { describePlanTerm } from '@/lib/billing/planTerm';
 import { formatDate } from '@/lib/format';
 
 const FREE_REVEAL_COUNT = 2;
@@ -24,17 +25,10 @@ function summarizeFreePlan({ freeRevealsUsed, expiresAt }: Entitlement): PlanSum
 
 /** `isPro` overrides the entitlement's own flag, which is stale once a cached plan expires. */
 export function summarizePlan(entitlement: Entitlement, isPro: boolean): PlanSummary {
-  const { plan, expiresAt, willRenew } = entitlement;
+  const { plan } = entitlement;
   if (!isPro || plan === null) {
     return summarizeFreePlan(entitlement);
   }
   const title = translate('settings.plan.pro', { plan: translate(`paywall.plans.${plan}.name`) });
-  if (expiresAt === null) {
-    return { title, caption: translate('paywall.proLifetime') };
-  }
-  const date = formatDate(expiresAt, 'full');
-  return {
-    title,
-    caption: translate(willRenew ? 'paywall.proRenews' : 'paywall.proEnds', { date }),
-  };
+  return { title, caption: describePlanTerm(entitlement) };
 }

@@ -9,6 +9,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { createStyleHook } from '@/hooks/useColors';
 import { translate } from '@/i18n';
+import { hideToast } from '@/lib/toastStore';
 
 interface SheetProps {
   /** Called on a swipe down, a backdrop tap or Android's back button; it must unmount the sheet. */
@@ -45,7 +46,11 @@ export function Sheet({ onClose, isRequired = false, children }: SheetProps): Re
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   useBackHandler(isRequired ? null : onClose);
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    // A toast would cover the sheet's buttons.
+    hideToast();
+    modalRef.current?.present();
+  }, []);
 
   function handleDismiss(): void {
     // After an unmount, the closing animation must not close a sheet opened since.
