@@ -4,14 +4,17 @@ import { useEffect } from 'react';
 import type { Horizon, Week, WeekPortraits } from '@/lib/api/generated';
 import { getFullImage } from '@/lib/files/images';
 import { createPortraitsQuery } from '@/lib/portraits/queries';
-import { selectTriptych } from '@/lib/portraits/triptych';
+import { HORIZONS, selectTriptych } from '@/lib/portraits/triptych';
 
 import { useImageQueryFactory } from './useCachedImage';
 import { useIsOnline } from './useIsOnline';
 import { useIsPro } from './useIsPro';
 import { useSession } from './useSession';
 
-/** Downloads the triptychs of `weeks`, last first, so that scrubbing never waits for the network. */
+/**
+ * Loads the triptychs of `weeks` at `horizon`, and every horizon of the last week, so that
+ * scrubbing never waits for the network.
+ */
 export function usePortraitPreload(weeks: Week[], horizon: Horizon): void {
   const { client } = useSession();
   const queryClient = useQueryClient();
@@ -22,27 +25,34 @@ export function usePortraitPreload(weeks: Week[], horizon: Horizon): void {
   useEffect(() => {
     let isCancelled = false;
 
-    async function preloadWeek(week: Week): Promise<void> {
-      const query = createPortraitsQuery(client, week.id);
-      await queryClient.prefetchQuery(query);
-      const response = queryClient.getQueryData<WeekPortraits>(query.queryKey);
-      const portraits = response ? selectTriptych(week, response, horizon, isPro).portraits : [];
-      await Promise.all(
-        portraits.map((item) => queryClient.prefetchQuery(createImageQuery(getFullImage(item)))),
-      );
+    async function preloadImages(week: Week): Promise<void> {
+      const { queryKey } = createPortraitsQuery(client, week.id);
+      const response = queryClient.getQueryData<WeekPortraits>(queryKey);
+      if (!response) {
+        return;
+      }
+      const images = (week === weeks.at(-1) ? HORIZONS : [horizon])
+        .flatMap((years) => selectTriptych(week, response, years, isPro).portraits)
+        .map(getFullImage);
+      await Promise.all(images.map((image) => queryClient.prefetchQuery(createImageQuery(image))));
     }
 
     // One week at a time leaves connections free for the portraits on screen.
-    async function preloadWeeks(): Promise<void> {
+    async function downloadWeeks(): Promise<void> {
       for (const week of [...weeks].reverse()) {
-        if (!isCancelled) {
-          await preloadWeek(week);
+        if (isCancelled) {
+          return;
         }
+        await queryClient.prefetchQuery(createPortraitsQuery(client, week.id));
+        await preloadImages(week);
       }
     }
 
     if (isOnline) {
-      void preloadWeeks();
+      void downloadWeeks();
+    } else {
+      // An image that is not on disk waits for a connection, and must not block the others.
+      weeks.forEach(preloadImages);
     }
     return () => {
       isCancelled = true;

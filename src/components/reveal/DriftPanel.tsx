@@ -12,6 +12,8 @@ import { DriftSlider } from './DriftSlider';
 import { RevealBadge } from './RevealBadge';
 
 const BADGE_HEIGHT = 26;
+/** The window width, at font scale 1, that fits the longest summary beside the longest badge. */
+const MIN_ROW_WINDOW_WIDTH = 350;
 
 interface DriftPanelProps {
   week: Week;
@@ -34,13 +36,16 @@ export function DriftPanel({
   windowWeeks,
   onSelectWeek,
 }: DriftPanelProps): ReactElement {
-  // A week without a badge keeps the height, so that the slider stays under the finger.
-  const minHeight = BADGE_HEIGHT * useWindowDimensions().fontScale;
+  // The height must not depend on the week, or the slider would move under the finger.
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < MIN_ROW_WINDOW_WIDTH * fontScale;
   return (
     <Card fill="panel" style={styles.panel}>
-      <View style={[styles.summary, { minHeight }]}>
+      <View style={isStacked ? styles.stack : styles.row}>
         <Text variant="bodyStrong">{describeCompleteness(week, tier)}</Text>
-        <RevealBadge week={week} />
+        <View style={{ minHeight: BADGE_HEIGHT * fontScale }}>
+          <RevealBadge week={week} />
+        </View>
       </View>
       {windowWeeks.length > 1 && (
         <DriftSlider weeks={windowWeeks} selectedWeek={week} onSelect={onSelectWeek} />
@@ -51,11 +56,6 @@ export function DriftPanel({
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: SPACING.md },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-  },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stack: { alignItems: 'flex-start', gap: SPACING.xs },
 });

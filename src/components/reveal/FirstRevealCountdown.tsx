@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { useCountdown } from '@/hooks/useCountdown';
+import { useOpenWeek } from '@/hooks/useOpenWeek';
 import { useUser } from '@/hooks/useUser';
 import { translate } from '@/i18n';
 import { findSkipReason } from '@/lib/portraits/skipReason';
@@ -12,7 +13,7 @@ import { EmptyReveal } from './EmptyReveal';
 import { SetupButton } from './SetupButton';
 
 export function FirstRevealCountdown(): ReactElement {
-  const countdown = useCountdown(useUser().currentWeek.endsAt);
+  const countdown = useCountdown(useOpenWeek().endsAt);
   const skipReason = findSkipReason(useUser());
   return (
     <EmptyReveal

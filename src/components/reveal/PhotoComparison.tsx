@@ -68,6 +68,7 @@ export function PhotoComparison({
       <View
         accessible
         role="slider"
+        accessibilityRole="adjustable"
         aria-label={translate('reveal.viewer.divider')}
         aria-valuemin={0}
         aria-valuemax={100}

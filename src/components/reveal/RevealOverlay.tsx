@@ -11,7 +11,7 @@ import { SharePreview } from './SharePreview';
 
 /** It names a variant, not a portrait, so that it follows a revision and obeys a lapse. */
 export type Overlay =
-  { type: 'viewer' | 'report'; variant: Variant } | { type: 'share' | 'delete' | 'revise' };
+  { type: 'viewer' | 'report'; variant: Variant } | { type: 'share' | 'delete' };
 
 interface RevealOverlayProps {
   overlay: Overlay;

@@ -92,11 +92,7 @@ export function RevealedWeek({ week, isFocused, onSelectWeek }: RevealedWeekProp
           revisionStatus={response.revisionStatus}
         />
       )}
-      <WeekActions
-        week={week}
-        response={response}
-        onRevise={() => setOverlay({ type: 'revise' })}
-      />
+      <WeekActions week={week} response={response} />
       <RevealFooter
         onReport={
           hasPortraits ? () => setOverlay({ type: 'report', variant: 'prediction' }) : undefined

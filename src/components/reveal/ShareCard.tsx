@@ -37,7 +37,7 @@ interface ShareCardProps extends ShareCardContent {
   onPortraitDisplay: (portraitId: string) => void;
 }
 
-/** An image with a fixed 9:16 size, so its text ignores the font scale. */
+/** It has a fixed 9:16 size, so only the badge and the tile labels follow the font scale. */
 export function ShareCard({
   ref,
   week,

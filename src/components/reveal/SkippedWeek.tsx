@@ -2,6 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement, ReactNode } from 'react';
 
 import { useCountdown } from '@/hooks/useCountdown';
+import { useOpenWeek } from '@/hooks/useOpenWeek';
 import { useUser } from '@/hooks/useUser';
 import { translate } from '@/i18n';
 import type { SkipReason } from '@/lib/api/generated';
@@ -16,7 +17,7 @@ interface SkippedWeekProps {
 }
 
 export function SkippedWeek({ reason, children }: SkippedWeekProps): ReactElement {
-  const countdown = useCountdown(useUser().currentWeek.endsAt);
+  const countdown = useCountdown(useOpenWeek().endsAt);
   const outlook = findSkipReason(useUser()) ? 'unresolved' : 'resolved';
   return (
     <EmptyReveal

@@ -1,5 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -9,6 +10,7 @@ import { FaceImage } from '@/components/ui/FaceImage';
 import { Icon } from '@/components/ui/Icon';
 import { PortraitFrame } from '@/components/ui/PortraitFrame';
 import { Touchable } from '@/components/ui/Touchable';
+import { createStyleHook } from '@/hooks/useColors';
 import { translate } from '@/i18n';
 import type { Portrait, Variant } from '@/lib/api/generated';
 import { getFullImage } from '@/lib/files/images';
@@ -37,10 +39,16 @@ export function TriptychView({
   isConcealed,
   onOpen,
 }: TriptychViewProps): ReactElement {
+  const styles = useStyles();
   const triptychWidth = useTriptychWidth();
   const predictionSize = computeTileSize('prediction', triptychWidth);
   const sideSize = computeTileSize('worst', triptychWidth);
   const animatedStyles = useRevealAnimation(isConcealed, sideSize.width);
+  // The blurred cover outlives `isConcealed` to fade out, but scrubbing must not blur every week.
+  const [coveredId, setCoveredId] = useState<string>();
+  if (isConcealed && coveredId !== prediction.id) {
+    setCoveredId(prediction.id);
+  }
 
   function renderSideTile(variant: Variant): ReactElement {
     if (triptych.isEnvelopeLocked) {
@@ -87,13 +95,15 @@ export function TriptychView({
           >
             <PortraitFrame isHighlighted {...predictionSize}>
               <PortraitImage portrait={prediction} size={predictionSize} />
-              <Animated.View style={[StyleSheet.absoluteFill, animatedStyles.blur]}>
-                <FaceImage
-                  image={getFullImage(prediction)}
-                  width={predictionSize.height}
-                  completeness={0}
-                />
-              </Animated.View>
+              {coveredId === prediction.id && (
+                <Animated.View style={[StyleSheet.absoluteFill, styles.cover, animatedStyles.blur]}>
+                  <FaceImage
+                    image={getFullImage(prediction)}
+                    width={predictionSize.height}
+                    completeness={0}
+                  />
+                </Animated.View>
+              )}
             </PortraitFrame>
           </Touchable>
         </TileColumn>
@@ -105,4 +115,8 @@ export function TriptychView({
   );
 }
 
-const styles = StyleSheet.create({ front: { zIndex: 1 } });
+const useStyles = createStyleHook((colors) => ({
+  front: { zIndex: 1 },
+  // Opaque, because the sharp image below may decode first.
+  cover: { backgroundColor: colors.stageTop },
+}));

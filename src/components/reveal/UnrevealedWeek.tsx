@@ -11,14 +11,13 @@ import { useWeeks } from '@/hooks/useWeeks';
 import { translate } from '@/i18n';
 import type { Week } from '@/lib/api/generated';
 import { hasPrediction } from '@/lib/portraits/driftWindow';
+import { countRemainingFreeReveals } from '@/lib/portraits/freeReveals';
 import { FREE_HORIZON, getAbsenceReason } from '@/lib/portraits/triptych';
 
 import { DeepDiveButton } from './DeepDiveButton';
 import { EmptyReveal } from './EmptyReveal';
 import { RenderButton } from './RenderButton';
 import { SkippedWeek } from './SkippedWeek';
-
-const FREE_REVEAL_COUNT = 2;
 
 interface UnrevealedWeekProps {
   week: Week;
@@ -28,7 +27,7 @@ interface UnrevealedWeekProps {
 /** A closed week without portraits: skipped, rendering, delayed or deleted. */
 export function UnrevealedWeek({ week, onSelectWeek }: UnrevealedWeekProps): ReactElement {
   const isPro = useIsPro();
-  const hasFreeReveal = useUser().entitlement.freeRevealsUsed < FREE_REVEAL_COUNT && !isPro;
+  const hasFreeReveal = countRemainingFreeReveals(useUser().entitlement) > 0 && !isPro;
   const lastReveal = useWeeks().data?.find(hasPrediction);
   const { data: response } = useWeekPortraits(week.id);
 

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,14 +11,14 @@ import { translate } from '@/i18n';
 import type { Week, WeekPortraits } from '@/lib/api/generated';
 
 import { DeepDiveButton } from './DeepDiveButton';
+import { ReviseButton } from './ReviseButton';
 
 interface WeekActionsProps {
   week: Week;
   response: WeekPortraits | undefined;
-  onRevise: () => void;
 }
 
-export function WeekActions({ week, response, onRevise }: WeekActionsProps): ReactElement {
+export function WeekActions({ week, response }: WeekActionsProps): ReactElement {
   if (!useIsPro()) {
     return (
       <>
@@ -37,22 +36,11 @@ export function WeekActions({ week, response, onRevise }: WeekActionsProps): Rea
       </>
     );
   }
-  const isRevising = response?.revisionStatus === 'rendering';
   return (
     <View style={styles.row}>
       <DeepDiveButton weekId={week.id} style={styles.button} />
       {response && response.revisionStatus !== 'unavailable' && (
-        <Button
-          isCompact
-          variant="panel"
-          label={translate(isRevising ? 'reveal.revise.running' : 'reveal.revise.open', {
-            count: response.remainingRevisionCount,
-          })}
-          icon={RefreshCw}
-          isLoading={isRevising}
-          style={styles.button}
-          onPress={onRevise}
-        />
+        <ReviseButton key={week.id} week={week} response={response} style={styles.button} />
       )}
     </View>
   );

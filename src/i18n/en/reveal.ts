@@ -8,7 +8,7 @@ export const reveal = {
   lockedLabel: '%{name}, unlock with Pro',
   portraitLabel: '%{variant} portrait',
   absentLabel: '%{variant} portrait, not created yet',
-  offline: 'You’re offline. Showing portraits saved on this phone.',
+  offline: 'You’re offline. Showing saved portraits.',
   summary: '%{percent}% logged',
   summaryWithTier: '%{percent}% logged · %{tier}',
   sliderLabel: 'Week',
@@ -18,7 +18,7 @@ export const reveal = {
   unlockEnds: 'See both ends with Pro',
   unlockHorizons: 'Look further with Pro',
   freeReveal: 'A free reveal: all three portraits are yours to keep.',
-  showLastReveal: 'See your last reveal',
+  showLastReveal: 'See your latest reveal',
   setup: { no_consent: 'Turn on portraits', no_photo: 'Add a photo' },
   first: {
     title: 'Your first reveal is in %{countdown}',
@@ -41,7 +41,7 @@ export const reveal = {
   },
   missing: {
     title: 'Not created yet',
-    message: 'We’ll use your current photo and this week’s logs.',
+    message: 'We’ll use your current photo.',
     notice: 'This week has more to show. We’ll use your current photo for all three.',
     outdatedNotice: 'These portraits are from before your revision.',
     action: 'Create portraits',
@@ -105,6 +105,23 @@ export const reveal = {
   revise: {
     open: 'Revise · %{count} left',
     running: 'Revising',
+    title: 'Revise your week',
+    intro: {
+      one: 'Add what you forgot, and we’ll create your portraits again. This is your last revision of this week.',
+      other:
+        'Add what you forgot, and we’ll create your portraits again. You have %{count} revisions left.',
+    },
+    lateLogs: 'Late logs, included',
+    lateLog: '%{weekday}: %{entry}',
+    emptyDays: 'Not logged',
+    noEmptyDays: 'Every day is logged',
+    send: {
+      zero: 'Revise portraits',
+      one: 'Add 1 log and revise',
+      other: 'Add %{count} logs and revise',
+    },
+    exhaustedTitle: 'No revisions left',
+    exhaustedMessage: 'You’ve used both for this week. Next Sunday’s reveal comes with two more.',
     failed: 'Your revision didn’t finish, so it wasn’t counted. Tap Revise to try again.',
   },
   share: {
