@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from flask.testing import FlaskClient
@@ -8,7 +9,7 @@ from sqlalchemy import text
 from morrow.api.errors import InvalidFieldsError
 from morrow.database import db
 from morrow.logs.schemas import HabitLogInput
-from morrow.logs.writing import insert_late_logs
+from morrow.logs.writing import insert_late_logs, write_log
 from morrow.users.locking import lock_user
 from morrow.weeks.closing import close_due_weeks
 from tests.factories import create_auth_headers
@@ -22,6 +23,7 @@ from tests.logs.helpers import (
     post_log,
     put_log,
 )
+from tests.polling import wait_until
 
 AFTER_CLOSE = ENDS_AT + timedelta(hours=1)
 BLOCKED_BY_THIS_SESSION_QUERY = text(
@@ -120,6 +122,10 @@ def test_frozen_entry_cannot_move_into_open_week(device, close_week):
     assert put_log(device, build_later_body(body, date="2027-01-18")).json["code"] == "week_closed"
 
 
+def wait_for_blocked_request(request):
+    wait_until(lambda: request.done() or db.session.scalar(BLOCKED_BY_THIS_SESSION_QUERY))
+
+
 @pytest.mark.parametrize("habit", ["sleep", "water"])
 def test_write_that_waits_for_close_is_late(app, user, habit):
     headers = create_auth_headers(user)
@@ -128,12 +134,26 @@ def test_write_that_waits_for_close_is_late(app, user, habit):
 
     with ThreadPoolExecutor() as executor:
         request = executor.submit(FlaskClient(app).post, "/logs", json=body, headers=headers)
-        while not (request.done() or db.session.scalar(BLOCKED_BY_THIS_SESSION_QUERY)):
-            pass
+        wait_for_blocked_request(request)
         close_due_weeks(user.id, AFTER_CLOSE)
         db.session.commit()
 
     assert request.result().json["isLate"] is True
+
+
+def test_sleep_log_that_waits_for_a_later_deletion_loses(app, user):
+    headers = create_auth_headers(user)
+    body = build_body(type="sleep", value=7)
+    deletion = HabitLogInput.model_validate(build_later_body(body, id=str(uuid4())))
+    lock_user(user.id)
+
+    with ThreadPoolExecutor() as executor:
+        request = executor.submit(FlaskClient(app).post, "/logs", json=body, headers=headers)
+        wait_for_blocked_request(request)
+        write_log(user, deletion, deletion.updated_at, is_deleted=True)
+        db.session.commit()
+
+    assert request.result().json["isDeleted"] is True
 
 
 def insert_revision_log(user, body):

@@ -6,12 +6,15 @@ from uuid import uuid4
 import time_machine
 from sqlalchemy import func, select
 
+from dev.statements import record_statements
 from morrow.database import db
+from morrow.logs.habits import HabitType
 from morrow.rendering.models import RenderJob
 from morrow.weeks import tasks
 from morrow.weeks.closing import close_due_weeks
+from morrow.weeks.figures import Drift
 from morrow.weeks.models import SkipReason, WeekStatus
-from tests.factories import insert_user, insert_user_with_photo
+from tests.factories import insert_log, insert_user, insert_user_with_photo
 from tests.weeks.helpers import MONDAY, close_open_week, list_weeks
 
 NEXT_MONDAY = MONDAY + timedelta(weeks=1)
@@ -101,6 +104,39 @@ def test_scan_continues_past_the_first_batch(app, monkeypatch):
     run_scan(NEXT_MONDAY)
 
     assert [len(list_weeks(user)) for user in users] == [2] * 5
+
+
+def count_scan_statements(user_count):
+    for _ in range(user_count):
+        insert_log(insert_user_with_photo(now=MONDAY))
+    with record_statements() as statements:
+        run_scan(NEXT_MONDAY)
+    return len(statements)
+
+
+def test_statement_count_of_a_batch_does_not_grow_with_its_users(app):
+    assert count_scan_statements(2) == count_scan_statements(10)
+
+
+def test_batch_freezes_the_logs_of_each_user_separately(app):
+    users = [insert_user(now=MONDAY) for _ in range(2)]
+    insert_log(users[0], value=250)
+    insert_log(users[1], value=500)
+
+    run_scan(NEXT_MONDAY)
+
+    totals = [list_weeks(user)[0].figures.list_logged_totals(HabitType.WATER) for user in users]
+    assert totals == [[250], [500]]
+
+
+def test_weeks_missed_in_an_outage_drift_from_each_other(app):
+    user = insert_user(now=MONDAY)
+    insert_log(user, value=250)
+    insert_log(user, value=2000, day_index=7)
+
+    run_scan(MONDAY + timedelta(weeks=2))
+
+    assert [week.drift for week in list_weeks(user)] == [None, Drift.TOWARD_BEST, None]
 
 
 def test_invalid_data_of_one_user_does_not_stop_the_scan(app):

@@ -95,7 +95,7 @@ def test_week_is_delayed_once_no_retry_remains(
 ):
     user = insert_user_with_photo(now=MONDAY)
     time_machine.move_to(close_open_week(user).ends_at)
-    services.image_model.side_effects = [RetryableModelError()] * attempt_count
+    services.image_model.side_effects = [RetryableModelError("HTTP 503")] * attempt_count
     while services.image_model.side_effects:
         task_queue.run_next_task()
 

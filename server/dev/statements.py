@@ -1,0 +1,19 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from sqlalchemy import Engine, event
+
+
+@contextmanager
+def record_statements() -> Iterator[list[str]]:
+    """Yield a list that receives the SQL of every statement that this process executes."""
+    statements: list[str] = []
+
+    def record_statement(statement: str, **_: object) -> None:
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(Engine, "before_cursor_execute", record_statement)
