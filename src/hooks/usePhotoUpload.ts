@@ -4,20 +4,17 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { uploadPhoto } from '@/lib/api/generated';
 import type { BaselinePhoto, User } from '@/lib/api/generated';
 import { refreshUserAndWeeks, USER_KEY } from '@/lib/api/queryKeys';
-import { getPhotoImage } from '@/lib/files/images';
 import type { Crop } from '@/lib/photo/crop';
 import { cropPhoto } from '@/lib/photo/localPhoto';
 import type { LocalPhoto } from '@/lib/photo/localPhoto';
 
 import { useServices } from './useServices';
 import { useSession } from './useSession';
-import { useUser } from './useUser';
 
 /** Crops `photo` and stores it as the baseline photo. A failure keeps the previous one. */
 export function usePhotoUpload(photo: LocalPhoto): UseMutationResult<BaselinePhoto, Error, Crop> {
   const { client } = useSession();
-  const { fileCache, selfieFiles } = useServices();
-  const previousPhoto = useUser().photo;
+  const { selfieFiles } = useServices();
   const queryClient = useQueryClient();
 
   return useMutation({
@@ -27,9 +24,6 @@ export function usePhotoUpload(photo: LocalPhoto): UseMutationResult<BaselinePho
         client,
         ...(await selfieFiles.createUploadOptions(uri)),
       });
-      if (previousPhoto) {
-        await fileCache.deleteFile(getPhotoImage(previousPhoto).fileName);
-      }
       return data;
     },
     onSuccess: (newPhoto) => {

@@ -1,5 +1,4 @@
-import { createPermissionHook } from 'expo-modules-core';
-import { useEffect, useImperativeHandle } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useState } from 'react';
 import type { Ref } from 'react';
 
 /** What the system answers to a request or a query. This module replaces expo-camera. */
@@ -7,12 +6,11 @@ export const cameraPermission = { status: 'granted', canAskAgain: true };
 
 export const takePictureAsync = jest.fn();
 
-const readPermission = jest.fn().mockImplementation(async () => ({ ...cameraPermission }));
-
-export const useCameraPermissions = createPermissionHook({
-  getMethod: readPermission,
-  requestMethod: readPermission,
-});
+export function useCameraPermissions() {
+  const [permission, setPermission] = useState({ ...cameraPermission });
+  const readPermission = useCallback(async () => setPermission({ ...cameraPermission }), []);
+  return [permission, readPermission, readPermission];
+}
 
 interface CameraViewProps {
   ref: Ref<unknown>;

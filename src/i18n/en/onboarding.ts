@@ -6,13 +6,13 @@ export const onboarding = {
     reveal: { title: 'Sunday at 7 PM', message: 'We’ll tell you when your portrait is ready.' },
     lastCall: {
       title: 'Every Sunday',
-      message: 'A last call before your week closes at 7 PM.',
+      message: 'A last call before your week closes.',
     },
     reminder: {
       title: 'Evenings at 9 PM',
       message: 'A reminder to log. Change it in\u00A0Settings.',
     },
     allow: 'Turn on notifications',
-    blocked: 'Notifications are off for Morrow in your phone’s settings.',
+    blocked: 'Notifications are off in your phone’s\u00A0settings.',
   },
 };

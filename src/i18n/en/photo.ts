@@ -41,7 +41,7 @@ export const photo = {
     unreadable: 'That photo won’t open. Try another.',
     cameraFailed: 'The camera isn’t working right now. Try again, or choose from your library.',
     noFace: 'We couldn’t find a face. Zoom in on yours, or try a brighter photo.',
-    tooLarge: 'That photo is too large. Try another one, up to 5 MB.',
+    tooLarge: 'That photo is too large to upload. Zoom in, or try another one.',
     unsupportedFormat: 'We can’t use that kind of file. Try another photo.',
     corrupt: 'That photo arrived damaged. Try again, or use another one.',
     consentRequired: 'AI portraits are off. Turn them on in Settings, then add your photo.',

@@ -20,7 +20,7 @@ export interface CropAdjustment {
   zoomFactor?: number;
 }
 
-export interface CropRectangle extends PhotoSize {
+interface CropRectangle extends PhotoSize {
   originX: number;
   originY: number;
 }
