@@ -3,6 +3,7 @@
 import os
 
 from apiflask import APIFlask
+from flask import Response, current_app, request
 from flask_cors import CORS
 
 from dev import routes
@@ -40,9 +41,15 @@ def create_dev_services(image_model: ImageModel) -> Services:
     )
 
 
+def answer_preflight() -> Response | None:
+    """A preflight carries no token, so it must not reach a blueprint's hook that requires one."""
+    return current_app.make_default_options_response() if request.method == "OPTIONS" else None
+
+
 def configure_dev_routes(app: APIFlask, settings: Settings) -> None:
     app.extensions["stand_in_state"] = StandInState(settings.redis_url)
     app.register_blueprint(routes.blueprint)
+    app.before_request(answer_preflight)
     CORS(
         app,
         origins=[PREVIEW_ORIGIN_PATTERN],
