@@ -1,6 +1,7 @@
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import Response
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 
@@ -60,6 +61,12 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
+def forbid_http_caching(response: Response) -> Response:
+    """A phone's HTTP cache would keep portraits and logs after their deletion or a sign-out."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
 def create_app(settings: Settings, services: Services) -> APIFlask:
     app = APIFlask("morrow", title="Morrow API", version="1.0.0", docs_path=None)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
@@ -68,6 +75,7 @@ def create_app(settings: Settings, services: Services) -> APIFlask:
     app.extensions["media_storage"] = MediaStorage(settings.media_url)
     app.extensions["celery"] = create_celery_app(app, settings)
     app.error_processor(build_error_response)
+    app.after_request(forbid_http_caching)
 
     configure_database(app, settings)
     configure_openapi(app)

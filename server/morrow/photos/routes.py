@@ -60,7 +60,7 @@ def get_photo() -> Response:
         # The photo was deleted or replaced after its row was read.
         raise NotFoundError("Photo") from error
     # The URL is the same for every account and every replacement.
-    return Response(photo_jpeg, mimetype="image/jpeg", headers={"Cache-Control": "no-store"})
+    return Response(photo_jpeg, mimetype="image/jpeg")
 
 
 @blueprint.delete("/photo")

@@ -16,9 +16,6 @@ from morrow.portraits.listing import build_week_portraits
 from morrow.portraits.reports import store_report
 from morrow.weeks.queries import get_closed_week
 
-# A portrait's bytes never change, but access to them does.
-IMAGE_CACHE_HEADERS = {"Cache-Control": "private, max-age=86400", "Vary": "Authorization"}
-
 blueprint = APIBlueprint("portraits", __name__)
 
 
@@ -60,7 +57,7 @@ def get_portrait_image(portrait_id: UUID, query_data: schemas.ImageQuery) -> Res
     except FileNotFoundError as error:
         # The portrait was deleted or replaced after its row was read.
         raise NotFoundError("Portrait") from error
-    return Response(jpeg, mimetype="image/jpeg", headers=IMAGE_CACHE_HEADERS)
+    return Response(jpeg, mimetype="image/jpeg")
 
 
 @blueprint.post("/portraits/<uuid:portrait_id>/reports")

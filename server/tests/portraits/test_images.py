@@ -63,11 +63,10 @@ def test_wide_model_output_is_cropped_not_stretched():
     assert square.convert("L").getextrema() == (255, 255)
 
 
-def test_image_is_cached_privately_per_token(user, api):
+def test_image_is_not_stored_in_http_caches(user, api):
     response = api.get_image(api.list_portrait_ids(reveal_open_week(user))[0])
 
-    assert response.cache_control.private
-    assert "Authorization" in response.vary
+    assert response.cache_control.no_store
 
 
 def test_image_whose_file_is_gone_is_not_found(user, api, media_directory):
