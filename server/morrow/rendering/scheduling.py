@@ -42,6 +42,7 @@ def schedule_reveal(user: User, week: Week, now: datetime) -> None:
     skip_reason = find_skip_reason(user)
     if skip_reason is None:
         create_job(week, Horizon.ONE_YEAR, now)
+        schedule_week_event(user.id, week.id, WeekEvent.UPDATED)
     else:
         skip_week(week, skip_reason)
 

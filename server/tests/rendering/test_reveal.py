@@ -106,10 +106,17 @@ def test_skipped_week_emits_updated(app, events):
     assert events == [(user.id, "week:updated", {"weekId": str(week.id)})]
 
 
+def test_close_emits_updated_before_rendering(user, events):
+    week = close_open_week(user)
+
+    assert events == [(user.id, "week:updated", {"weekId": str(week.id)})]
+
+
 def test_reveal_emits_ready_and_later_horizons_emit_updated(pro_user, events):
     reveal_open_week(pro_user)
 
-    assert [name for _, name, _ in events] == ["week:ready", "week:updated", "week:updated"]
+    _, *render_events = events
+    assert [name for _, name, _ in render_events] == ["week:ready", "week:updated", "week:updated"]
 
 
 def test_first_two_reveals_are_free(user):
