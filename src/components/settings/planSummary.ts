@@ -2,16 +2,16 @@ import { translate } from '@/i18n';
 import type { Entitlement } from '@/lib/api/generated';
 import { describePlanTerm } from '@/lib/billing/planTerm';
 import { formatDate } from '@/lib/format';
-
-const FREE_REVEAL_COUNT = 2;
+import { countRemainingFreeReveals } from '@/lib/portraits/freeReveals';
 
 interface PlanSummary {
   title: string;
   caption: string;
 }
 
-function summarizeFreePlan({ freeRevealsUsed, expiresAt }: Entitlement): PlanSummary {
-  const count = FREE_REVEAL_COUNT - freeRevealsUsed;
+function summarizeFreePlan(entitlement: Entitlement): PlanSummary {
+  const { expiresAt } = entitlement;
+  const count = countRemainingFreeReveals(entitlement);
   const title = translate(count > 0 ? 'settings.plan.freeWithReveals' : 'settings.plan.free', {
     count,
   });
