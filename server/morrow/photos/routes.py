@@ -2,7 +2,6 @@ from apiflask import APIBlueprint, EmptySchema
 from flask import Response, request
 from werkzeug.exceptions import RequestEntityTooLarge
 
-from morrow.api.bodies import UPLOAD_ENDPOINT
 from morrow.api.errors import NotFoundError, build_error_response
 from morrow.api.files import FILE_SCHEMA
 from morrow.auth.guard import get_current_user, get_token_claims, lock_current_user, token_auth
@@ -24,7 +23,7 @@ blueprint = APIBlueprint("photos", __name__)
 @blueprint.before_request
 def receive_upload() -> None:
     """Spool the body once the token's signature is valid, which takes no database connection."""
-    if request.endpoint == UPLOAD_ENDPOINT:
+    if request.method == "PUT":
         get_token_claims()
         request.max_content_length = MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
         request.get_data(parse_form_data=True)

@@ -15,18 +15,21 @@ def task_queue():
     """Replaces the recording queue with nothing, so that tasks reach the broker."""
 
 
-@pytest.fixture
-def stack(app, settings, media_directory):
-    environment = {
+@pytest.fixture(scope="session")
+def stack_environment(migrated_app, settings):
+    return {
         "DATABASE_URL": settings.database_url,
         "REDIS_URL": settings.redis_url,
-        "MEDIA_URL": str(media_directory),
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "SOCKET_CHANNEL": settings.socket_channel,
         "RENDER_BACKOFF_SECONDS": "0.01",
         "PGAPPNAME": APPLICATION_NAME,
     }
-    with run_local_services(environment) as stack:
+
+
+@pytest.fixture
+def stack(app, stack_environment, media_directory):
+    with run_local_services(stack_environment | {"MEDIA_URL": str(media_directory)}) as stack:
         yield stack
         # pytest shows it if the test failed.
         sys.stderr.write(stack.log_path.read_text())

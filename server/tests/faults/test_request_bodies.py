@@ -8,6 +8,7 @@ from http.client import HTTPConnection
 import httpx
 import pytest
 
+from dev.production_stack import run_local_services
 from morrow.app import MAX_BODY_BYTES
 from morrow.photos.normalization import MAX_UPLOAD_BYTES
 from morrow.photos.routes import MULTIPART_OVERHEAD_BYTES
@@ -42,12 +43,16 @@ UPLOAD_ROUTE = Route(
     "photo_too_large",
 )
 
-pytestmark = pytest.mark.parametrize("route", [JSON_ROUTE, UPLOAD_ROUTE], ids=["json", "upload"])
+pytestmark = [
+    pytest.mark.usefixtures("app"),
+    pytest.mark.parametrize("route", [JSON_ROUTE, UPLOAD_ROUTE], ids=["json", "upload"]),
+]
 
 
-@pytest.fixture
-def origin(stack):
-    return stack.start_api().origin
+@pytest.fixture(scope="module")
+def origin(stack_environment):
+    with run_local_services(stack_environment) as stack:
+        yield stack.start_api().origin
 
 
 @contextmanager
@@ -60,13 +65,14 @@ def start_request(origin, route, headers, body_start):
 
 
 def read_error(connection):
+    """With `Connection: close`, gunicorn does not drain the rest of the body."""
     response = connection.getresponse()
-    return response.status, json.load(response)["code"]
+    return response.status, json.load(response)["code"], response.headers["Connection"]
 
 
 def test_declared_length_over_the_limit_is_rejected_unread(origin, route):
-    with start_request(origin, route, {"Content-Length": route.max_bytes + 1}, b"") as connection:
-        assert read_error(connection) == (413, route.error_code)
+    with start_request(origin, route, {"Content-Length": 10**9}, b"") as connection:
+        assert read_error(connection) == (413, route.error_code, "close")
 
 
 def test_chunked_body_is_rejected_at_the_limit(origin, route):
@@ -74,7 +80,7 @@ def test_chunked_body_is_rejected_at_the_limit(origin, route):
     body_start = b"%x\r\n%b\r\n" % (len(chunk), chunk)
 
     with start_request(origin, route, {"Transfer-Encoding": "chunked"}, body_start) as connection:
-        assert read_error(connection) == (413, route.error_code)
+        assert read_error(connection) == (413, route.error_code, "close")
 
 
 def test_stalled_body_holds_no_database_connection(origin, route):
