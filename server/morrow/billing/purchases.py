@@ -10,7 +10,7 @@ from morrow.billing.models import Purchase, PurchaseStatus, Store
 from morrow.billing.rules import SHORT_CHECK_INTERVAL, compute_next_check
 from morrow.billing.verifier import PurchaseState
 from morrow.database import db
-from morrow.users.locking import lock_user
+from morrow.users.locking import lock_user, lock_users
 
 PURCHASES_LOCK_KEY = 1
 
@@ -18,15 +18,14 @@ PURCHASES_LOCK_KEY = 1
 def lock_owners(store: Store, store_keys: list[str | None], other_ids: list[UUID | None]) -> None:
     """Serialize all purchase writes, then lock the owners of `store_keys` and `other_ids`.
 
-    Users are locked in ID order, as in closing a batch of weeks, so the two cannot deadlock.
+    One statement locks them all in ID order, so it cannot deadlock with the close of a batch.
     Call it before taking any user lock, and never call a store while holding its locks.
     """
     db.session.execute(select(func.pg_advisory_xact_lock(PURCHASES_LOCK_KEY)))
     owner_ids = db.session.scalars(
         select(Purchase.user_id).where(Purchase.store == store, Purchase.store_key.in_(store_keys))
     )
-    for user_id in sorted({user_id for user_id in [*owner_ids, *other_ids] if user_id}):
-        lock_user(user_id)
+    lock_users([user_id for user_id in [*owner_ids, *other_ids] if user_id])
 
 
 def lock_purchase(store: Store, store_key: str) -> Purchase | None:

@@ -1,11 +1,11 @@
 from datetime import timedelta
-from unittest.mock import Mock, call
+from unittest.mock import Mock
 
 from morrow.billing.purchases import record_purchase
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.users.deletion import delete_account
-from morrow.users.locking import lock_user
+from morrow.users.locking import lock_users
 from tests.billing.helpers import is_pro, run_due_checks, submit_purchase
 from tests.billing.stores import PERIOD
 from tests.factories import insert_user
@@ -41,16 +41,16 @@ def test_restore_moves_the_purchase(client, user, store):
     assert (is_pro(user), is_pro(other_user)) == (False, True)
 
 
-def test_restore_locks_users_in_id_order(client, user, store, monkeypatch):
-    new_owner, previous_owner = sorted([user, insert_user()], key=lambda account: account.id)
-    sale = store.sell(previous_owner)
-    submit_purchase(client, previous_owner, sale)
-    lock_spy = Mock(wraps=lock_user)
-    monkeypatch.setattr("morrow.billing.purchases.lock_user", lock_spy)
+def test_restore_locks_both_users_in_one_statement(client, user, store, monkeypatch):
+    sale = store.sell(None)
+    submit_purchase(client, user, sale)
+    other_user = insert_user()
+    lock_spy = Mock(wraps=lock_users)
+    monkeypatch.setattr("morrow.billing.purchases.lock_users", lock_spy)
 
-    submit_purchase(client, new_owner, sale, is_restore=True)
+    submit_purchase(client, other_user, sale, is_restore=True)
 
-    assert lock_spy.mock_calls[:2] == [call(new_owner.id), call(previous_owner.id)]
+    lock_spy.assert_called_once_with([user.id, other_user.id])
 
 
 def test_restore_works_after_an_account_deletion(client, user, store):
