@@ -1,6 +1,5 @@
 """Sockets on gunicorn's gevent worker, with this process as the Celery worker or a second API."""
 
-import json
 import os
 import socket
 import subprocess
@@ -16,12 +15,7 @@ from morrow.auth.tokens import authenticate_token
 from morrow.realtime import disconnect_auth_session, disconnect_user, emit_to_user
 from tests.factories import create_auth_headers, insert_user
 from tests.polling import TIMEOUT_SECONDS, wait_until
-
-# Prefixes of Socket.IO packets inside Engine.IO messages.
-CONNECT = "40"
-DISCONNECT = "41"
-EVENT = "42"
-CONNECT_ERROR = "44"
+from tests.sockets import CONNECT, CONNECT_ERROR, DISCONNECT, SOCKET_PATH, receive_event, send_auth
 
 
 @pytest.fixture(scope="module")
@@ -36,7 +30,7 @@ def server_url(migrated_app, settings):
             env=os.environ | environment,
             pass_fds=[listener.fileno()],
         ) as process:
-            yield f"ws://127.0.0.1:{listener.getsockname()[1]}/socket.io/?EIO=4&transport=websocket"
+            yield f"ws://127.0.0.1:{listener.getsockname()[1]}{SOCKET_PATH}"
             process.terminate()
 
 
@@ -48,9 +42,7 @@ def open_socket(app, server_url):
         def connect_socket(auth, **options):
             connection = create_connection(server_url, timeout=TIMEOUT_SECONDS, **options)
             stack.callback(connection.close)
-            connection.recv()
-            connection.send(CONNECT + json.dumps(auth))
-            return connection, connection.recv()
+            return connection, send_auth(connection, auth)
 
         yield connect_socket
 
@@ -69,10 +61,6 @@ def connect_token(open_socket, settings):
 
 def create_token(user):
     return create_auth_headers(user)["Authorization"].removeprefix("Bearer ")
-
-
-def receive_event(connection):
-    return json.loads(connection.recv().removeprefix(EVENT))
 
 
 @pytest.mark.parametrize(

@@ -16,6 +16,8 @@ from morrow.users.models import User
 from morrow.weeks.tasks import close_all_due_weeks
 from tests.polling import wait_until
 
+# Makes each task with an interval of one minute due.
+SHORT_DOWNTIME = timedelta(minutes=2)
 APPLICATION_NAME = "morrow-fault-test"
 OWN_CONNECTIONS = (
     "pg_stat_activity WHERE datname = current_database()"
@@ -59,7 +61,7 @@ def hold_user_lock(user):
         yield
 
 
-def write_overdue_schedule(path, downtime):
+def write_overdue_schedule(path, downtime=SHORT_DOWNTIME):
     """Write the file that beat leaves behind, as it is `downtime` after beat stopped."""
     scheduler = PersistentScheduler(celery_app, schedule_filename=str(path))
     for name in PERIODIC_TASK_INTERVALS:
@@ -68,7 +70,7 @@ def write_overdue_schedule(path, downtime):
     return path
 
 
-def start_overdue_beat(stack, name="beat", downtime=timedelta(minutes=2)):
+def start_overdue_beat(stack, name="beat", downtime=SHORT_DOWNTIME):
     stack.start_beat(write_overdue_schedule(stack.directory / name, downtime))
 
 
