@@ -10,9 +10,9 @@ from morrow.auth.guard import get_current_session, get_locked_user, require_lock
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.logs import schemas
-from morrow.logs.appending import append_log
 from morrow.logs.export import build_csv
 from morrow.logs.models import HabitLog
+from morrow.logs.upserting import upsert_log
 from morrow.logs.writing import write_log
 
 blueprint = APIBlueprint("logs", __name__)
@@ -45,11 +45,7 @@ def export_logs() -> Response:
 @blueprint.output(schemas.HabitLog)
 def create_log(json_data: schemas.HabitLogInput) -> schemas.HabitLog:
     """Store an entry and return its winning version. Repeating the request changes nothing."""
-    appended_log = append_log(get_locked_user().id, json_data, get_now())
-    if appended_log is None:
-        return commit_write(json_data.id, json_data, is_deleted=False)
-    db.session.commit()
-    return appended_log
+    return commit_write(json_data.id, json_data, is_deleted=False)
 
 
 @blueprint.put("/logs/<uuid:log_id>")
@@ -84,6 +80,10 @@ def select_own_logs(*, include_deleted: bool) -> Select[HabitLog]:
 def commit_write(log_id: UUID, log: schemas.HabitLogInput, *, is_deleted: bool) -> schemas.HabitLog:
     if log.id != log_id:
         raise InvalidFieldsError({"id": f"id must equal the ID in the path, {log_id}"})
-    winner = write_log(get_locked_user(), log, get_now(), is_deleted=is_deleted)
+    user = get_locked_user()
+    now = get_now()
+    winner = upsert_log(user.id, log, now, is_deleted=is_deleted)
+    if winner is None:
+        winner = schemas.HabitLog.model_validate(write_log(user, log, now, is_deleted=is_deleted))
     db.session.commit()
-    return schemas.HabitLog.model_validate(winner)
+    return winner

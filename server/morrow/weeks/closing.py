@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm import aliased, selectinload
 
 from morrow.database import db
 from morrow.rendering.scheduling import schedule_reveal
@@ -26,12 +26,12 @@ PREVIOUS_SCORE_QUERY = (
     .order_by(EarlierWeek.start_date.desc())
     .limit(1)
 )
-# Loads in one round trip every row that the close and `schedule_reveal` read, except the logs.
+# Loads what the close and `schedule_reveal` read. Joined, each relation would be a table scan.
 DUE_WEEKS_QUERY = (
     select(User, Week, PREVIOUS_SCORE_QUERY.scalar_subquery())
     .join(User.current_week)
     .where(User.id.in_(bindparam("user_ids")), Week.ends_at <= bindparam("now"))
-    .options(joinedload(User.consent), joinedload(User.targets), joinedload(User.photo))
+    .options(selectinload(User.consent), selectinload(User.targets), selectinload(User.photo))
 )
 
 

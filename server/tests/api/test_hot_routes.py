@@ -16,8 +16,8 @@ from tests.weeks.helpers import MONDAY, close_open_week
 EXPECTED_QUERY_COUNTS = {
     "water": 2,
     "sleep": 2,
-    "edit": 3,
-    "deletion": 3,
+    "edit": 2,
+    "deletion": 2,
     "profile": 1,
     "weeks": 2,
     "image": 2,
