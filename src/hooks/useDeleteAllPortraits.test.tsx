@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { pressButton } from '@/testing/actions';
 import { buildWeek } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
 import { renderInApp } from '@/testing/render';
-import { pressButton } from '@/testing/renderReveal';
 import { mockWeeks } from '@/testing/revealApi';
 
 import { useDeleteAllPortraits } from './useDeleteAllPortraits';

@@ -1,6 +1,7 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
+import { setOnline } from '@/testing/actions';
 import { createFakeServices } from '@/testing/fakeServices';
 import { mockApi } from '@/testing/mockApi';
 import { renderHookInApp } from '@/testing/renderHookInApp';
@@ -46,8 +47,8 @@ test('repeats a failed registration on reconnect', async () => {
   await renderRegistration();
   await waitFor(() => expect(listSentTokens()).toHaveLength(1));
 
-  await act(async () => onlineManager.setOnline(false));
-  await act(async () => onlineManager.setOnline(true));
+  await setOnline(false);
+  await setOnline(true);
 
   await waitFor(() => expect(listSentTokens()).toHaveLength(2));
 });

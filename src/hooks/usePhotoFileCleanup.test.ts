@@ -1,6 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
+import { resumeApp } from '@/testing/actions';
 import { buildUser } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
 import { renderHookInApp } from '@/testing/renderHookInApp';
@@ -16,8 +16,7 @@ test.each([
   await waitFor(() => expect(useCleanup).toHaveBeenCalled());
   mockApi.onGet('/me').reply(200, buildUser({ photo }));
 
-  await act(async () => focusManager.setFocused(false));
-  await act(async () => focusManager.setFocused(true));
+  await resumeApp();
 
   await waitFor(() =>
     expect(services.fileCache.deleteFile.mock.calls).toEqual([['photo-photo-1.jpg']]),

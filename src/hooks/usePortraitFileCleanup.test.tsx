@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components/ui/Button';
 import { refreshUserAndWeeks } from '@/lib/api/queryKeys';
+import { pressButton } from '@/testing/actions';
 import { buildWeek } from '@/testing/factories';
 import { renderInApp } from '@/testing/render';
-import { pressButton } from '@/testing/renderReveal';
 import { buildPortrait, mockWeeks } from '@/testing/revealApi';
 
 import { usePortraitFileCleanup } from './usePortraitFileCleanup';

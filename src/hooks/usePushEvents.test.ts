@@ -1,6 +1,7 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressButton } from '@/testing/actions';
 import { mockApi } from '@/testing/mockApi';
 import { renderHookInApp } from '@/testing/renderHookInApp';
 
@@ -34,7 +35,7 @@ test('a foreground arrival navigates only through its toast', async () => {
   await receivePush({ isOpened: false });
   expect(router.navigate).not.toHaveBeenCalled();
 
-  await userEvent.press(screen.getByRole('button', { name: 'View' }));
+  await pressButton('View');
 
   expect(router.navigate).toHaveBeenCalledWith(REVEAL_ROUTE);
 });

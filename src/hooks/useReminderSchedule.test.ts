@@ -1,7 +1,7 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { planReminders } from '@/lib/reminders/reminderPlan';
+import { resumeApp, setOnline } from '@/testing/actions';
 import { buildUser } from '@/testing/factories';
 import { createFakeServices } from '@/testing/fakeServices';
 import { mockApi } from '@/testing/mockApi';
@@ -17,11 +17,6 @@ async function renderSchedule() {
   return services.reminders;
 }
 
-async function returnToForeground() {
-  await act(async () => focusManager.setFocused(false));
-  await act(async () => focusManager.setFocused(true));
-}
-
 test('schedules reminders at launch', async () => {
   const reminders = await renderSchedule();
 
@@ -30,9 +25,9 @@ test('schedules reminders at launch', async () => {
 
 test('schedules 21:00 again on foreground, offline too, so Android adopts a new timezone', async () => {
   const reminders = await renderSchedule();
-  await act(async () => onlineManager.setOnline(false));
+  await setOnline(false);
 
-  await returnToForeground();
+  await resumeApp();
 
   await waitFor(() => expect(reminders.replaceAll).toHaveBeenCalledTimes(2));
   expect(reminders.replaceAll).toHaveBeenLastCalledWith(planReminders('21:00'));
@@ -42,7 +37,7 @@ test('follows a changed reminder time', async () => {
   const reminders = await renderSchedule();
   mockApi.onGet('/me').reply(200, { ...user, reminderTime: '07:30' });
 
-  await returnToForeground();
+  await resumeApp();
 
   await waitFor(() =>
     expect(reminders.replaceAll).toHaveBeenLastCalledWith(planReminders('07:30')),
@@ -55,7 +50,7 @@ test('schedules nothing without permission', async () => {
   await renderHookInApp(useReminderSchedule, { user, services: { push, reminders } });
   await waitFor(() => expect(push.getPermission).toHaveBeenCalled());
 
-  await returnToForeground();
+  await resumeApp();
 
   expect(reminders.replaceAll).not.toHaveBeenCalled();
 });

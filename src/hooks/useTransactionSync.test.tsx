@@ -27,7 +27,7 @@ async function renderSync(store: ReturnType<typeof createFakeStoreModule>) {
   await waitFor(() => expect(store.getUnfinishedTransactions).toHaveBeenCalled());
 }
 
-it('replays an unfinished transaction when a session starts', async () => {
+test('replays an unfinished transaction when a session starts', async () => {
   const store = createFakeStoreModule();
   store.getUnfinishedTransactions.mockResolvedValue([buildTransaction()]);
 
@@ -36,7 +36,7 @@ it('replays an unfinished transaction when a session starts', async () => {
   expect(await screen.findByText('Pro')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['foreground', (isActive: boolean) => focusManager.setFocused(isActive)],
   ['reconnect', (isActive: boolean) => onlineManager.setOnline(isActive)],
 ])('replays an unfinished transaction on %s', async (_trigger, setActive) => {
@@ -50,7 +50,7 @@ it.each([
   expect(await screen.findByText('Pro')).toBeOnTheScreen();
 });
 
-it('unlocks when the store reports an approved purchase', async () => {
+test('unlocks when the store reports an approved purchase', async () => {
   const store = createFakeStoreModule();
   await renderSync(store);
 
@@ -59,7 +59,7 @@ it('unlocks when the store reports an approved purchase', async () => {
   expect(await screen.findByText('Pro')).toBeOnTheScreen();
 });
 
-it('submits nothing after the session has ended', async () => {
+test('submits nothing after the session has ended', async () => {
   const store = createFakeStoreModule();
   await renderSync(store);
   screen.unmount();

@@ -26,10 +26,6 @@ export function renderReveal(options: RouteProps & Parameters<typeof renderInApp
   );
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 /** Jest has no layout engine, and a full-screen modal waits for its content area's size. */
 export function layOutModal() {
   const views = screen.UNSAFE_getByType(Modal).findAllByType(View);

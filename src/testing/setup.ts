@@ -1,10 +1,15 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A jest.mock factory cannot use imports. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { hideToast } from '@/lib/toastStore';
 
+import { failOnConsole } from './failOnConsole';
 import { mockApi } from './mockApi';
+import { setTimezone } from './timezone';
+
+/** The Wednesday of `buildUser`'s open week. */
+const START_TIME = new Date('2027-01-13T12:00:00Z');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -37,10 +42,16 @@ jest.mock('expo-router', () => ({
 }));
 require('react-native-gesture-handler/jestSetup');
 
+failOnConsole();
+
 beforeEach(async () => {
+  // No result depends on the machine's clock, timezone or speed, and no timer outlives its test.
+  jest.useFakeTimers({ now: START_TIME });
+  setTimezone('UTC');
   jest.clearAllMocks();
   mockApi.reset();
   hideToast();
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
   await AsyncStorage.clear();
 });

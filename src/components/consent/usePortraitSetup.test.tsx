@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
+import { pressButton } from '@/testing/actions';
 import { buildUser } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
 import { renderInApp } from '@/testing/render';
 
 import { usePortraitSetup } from './usePortraitSetup';

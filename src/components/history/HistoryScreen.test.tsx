@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressButton } from '@/testing/actions';
 import { buildWeek } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
 import { renderInApp } from '@/testing/render';
@@ -60,7 +61,7 @@ test('loads the next page with the cursor', async () => {
   mockApi.onGet('/weeks?cursor=2027-01-04').reply(200, { items: [EARLIER_WEEK], nextCursor: null });
   await renderHistory([buildWeek()], '2027-01-04');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Load earlier weeks' }));
+  await pressButton('Load earlier weeks');
 
   expect(await screen.findByText('Dec 28 – Jan 3')).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ test('Retry reloads after an error', async () => {
   mockApi.onGet('/weeks').replyOnce(400);
   await renderHistory([buildWeek()]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Jan 4 – 10')).toBeOnTheScreen();
 });

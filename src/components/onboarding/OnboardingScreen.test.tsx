@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { pressButton } from '@/testing/actions';
 import { pressAndroidBack, testOnAndroid } from '@/testing/androidBack';
 import { buildUser } from '@/testing/factories';
 import { createFakeServices } from '@/testing/fakeServices';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
 import { renderInApp } from '@/testing/render';
 
 import { OnboardingScreen } from './OnboardingScreen';

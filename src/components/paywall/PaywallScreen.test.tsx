@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 
+import { HorizonSelector } from '@/components/reveal/HorizonSelector';
 import type { Entitlement, User } from '@/lib/api/generated';
 import { createStoreBilling } from '@/lib/billing/storeBilling';
+import { pressButton } from '@/testing/actions';
 import { buildProUser, buildUser } from '@/testing/factories';
 import { buildTransaction, createFakeStoreModule } from '@/testing/fakeStoreModule';
 import { mockApi } from '@/testing/mockApi';
@@ -28,10 +30,6 @@ function renderPaywall(user?: User) {
   });
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 function buildSubscriber(overrides: Partial<Entitlement> = {}): User {
   const { entitlement } = buildProUser();
   const subscription = { plan: 'annual', expiresAt: '2099-03-15T12:00:00Z' } as const;
@@ -39,7 +37,7 @@ function buildSubscriber(overrides: Partial<Entitlement> = {}): User {
 }
 
 describe('plans', () => {
-  it('shows a placeholder while the prices load', async () => {
+  test('shows a placeholder while the prices load', async () => {
     store.getProducts.mockReturnValue(new Promise(() => undefined));
 
     await renderPaywall();
@@ -47,7 +45,7 @@ describe('plans', () => {
     expect(await screen.findByRole('progressbar', { name: 'Loading plans' })).toBeOnTheScreen();
   });
 
-  it('lists the plans with the store’s localised prices', async () => {
+  test('lists the plans with the store’s localised prices', async () => {
     await renderPaywall();
 
     const [annual, monthly, lifetime] = await screen.findAllByRole('radio');
@@ -56,7 +54,7 @@ describe('plans', () => {
     expect(lifetime).toHaveTextContent(/Lifetime.*79,99 €/);
   });
 
-  it('states the renewal terms of the selected plan', async () => {
+  test('states the renewal terms of the selected plan', async () => {
     await renderPaywall();
 
     fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
@@ -64,7 +62,7 @@ describe('plans', () => {
     expect(screen.getByText(/^4,99 € a month. Renews until you cancel/)).toBeOnTheScreen();
   });
 
-  it('loads the plans on Retry after the store was unavailable', async () => {
+  test('loads the plans on Retry after the store was unavailable', async () => {
     store.getProducts.mockRejectedValueOnce(new Error('The store is unavailable'));
     await renderPaywall();
 
@@ -73,7 +71,7 @@ describe('plans', () => {
     expect(await screen.findByRole('radio', { name: /Annual/, checked: true })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['consent', { consent: { ...buildUser().consent, aiPortraitGranted: false } }],
     ['a photo', { photo: null }],
   ])('warns before a purchase without %s', async (_missing, overrides) => {
@@ -82,7 +80,7 @@ describe('plans', () => {
     expect(await screen.findByText(/They need your consent and a photo/)).toBeOnTheScreen();
   });
 
-  it.each(['Terms', 'Privacy'])('opens %s in the in-app browser', async (name) => {
+  test.each(['Terms', 'Privacy'])('opens %s in the in-app browser', async (name) => {
     await renderPaywall();
 
     fireEvent.press(await screen.findByRole('link', { name }));
@@ -92,7 +90,7 @@ describe('plans', () => {
 });
 
 describe('purchase', () => {
-  it('buys the selected plan', async () => {
+  test('buys the selected plan', async () => {
     await renderPaywall();
     fireEvent.press(await screen.findByRole('radio', { name: /Lifetime/ }));
 
@@ -102,7 +100,7 @@ describe('purchase', () => {
     expect(store.purchase).toHaveBeenCalledWith('app.morrow.pro.lifetime', buildUser().id);
   });
 
-  it('returns to the previous screen once Pro is unlocked', async () => {
+  test('returns to the previous screen once Pro is unlocked', async () => {
     await renderPaywall();
 
     await pressButton('Continue');
@@ -110,7 +108,7 @@ describe('purchase', () => {
     await waitFor(() => expect(router.back).toHaveBeenCalledTimes(1));
   });
 
-  it('blocks a second purchase or a restore until the first ends', async () => {
+  test('blocks a second purchase or a restore until the first ends', async () => {
     let cancelPurchase = () => {};
     store.purchase.mockReturnValue(
       new Promise((resolve) => {
@@ -127,7 +125,7 @@ describe('purchase', () => {
     expect(await screen.findByRole('button', { name: 'Continue' })).toBeEnabled();
   });
 
-  it.each([
+  test.each([
     ['cancelled', /You weren’t charged/],
     ['pending', /waiting for approval/],
   ] as const)('stays open and explains a %s purchase', async (status, message) => {
@@ -140,7 +138,7 @@ describe('purchase', () => {
     expect(router.back).not.toHaveBeenCalled();
   });
 
-  it('explains a failed purchase', async () => {
+  test('explains a failed purchase', async () => {
     store.purchase.mockRejectedValue(new Error('The payment was declined'));
     await renderPaywall();
 
@@ -149,7 +147,7 @@ describe('purchase', () => {
     expect(await screen.findByText(/didn’t go through/)).toBeOnTheScreen();
   });
 
-  it('prevents a second payment while the server cannot confirm the payment', async () => {
+  test('prevents a second payment while the server cannot confirm the payment', async () => {
     mockApi.onPost('/purchases').reply(503, { code: 'store_unavailable' });
     await renderPaywall();
 
@@ -161,7 +159,7 @@ describe('purchase', () => {
 });
 
 describe('restore', () => {
-  it('unlocks a lifetime purchase on a fresh install', async () => {
+  test('unlocks a lifetime purchase on a fresh install', async () => {
     const transactions = [buildTransaction({ productId: 'app.morrow.pro.lifetime' })];
     store.restore.mockResolvedValue({ status: 'completed', transactions });
     await renderPaywall();
@@ -171,7 +169,22 @@ describe('restore', () => {
     expect(await screen.findByText('Morrow Pro is unlocked.')).toBeOnTheScreen();
   });
 
-  it('says when there is nothing to restore, also without prices', async () => {
+  test('unlocks 5Y and 10Y on a screen that is already open', async () => {
+    store.restore.mockResolvedValue({ status: 'completed', transactions: [buildTransaction()] });
+    await renderInApp(
+      <>
+        <HorizonSelector value={1} onChange={jest.fn()} />
+        <PaywallScreen />
+      </>,
+      { services: { createBilling: (session) => createStoreBilling(store, session) } },
+    );
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findAllByRole('radio', { name: /^(5|10) years$/ })).toHaveLength(2);
+  });
+
+  test('says when there is nothing to restore, also without prices', async () => {
     store.getProducts.mockRejectedValue(new Error('The store is unavailable'));
     await renderPaywall();
 
@@ -182,7 +195,7 @@ describe('restore', () => {
 });
 
 describe('already Pro', () => {
-  it.each([
+  test.each([
     ['lifetime', buildProUser(), 'Yours for good. Nothing renews.'],
     ['renewing', buildSubscriber({ willRenew: true }), 'Renews on Mar 15, 2099'],
     ['cancelled', buildSubscriber({ willRenew: false }), 'Ends on Mar 15, 2099'],
@@ -193,7 +206,7 @@ describe('already Pro', () => {
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['app_store', 'https://apps.apple.com/account/subscriptions'],
     ['play_store', 'https://play.google.com/store/account/subscriptions'],
   ] as const)('opens the subscription in the %s that sold it', async (storeName, url) => {
@@ -204,7 +217,7 @@ describe('already Pro', () => {
     expect(Linking.openURL).toHaveBeenCalledWith(url);
   });
 
-  it('sells again once a cached subscription has expired', async () => {
+  test('sells again once a cached subscription has expired', async () => {
     await renderPaywall(buildSubscriber({ expiresAt: '2020-01-01T00:00:00Z' }));
 
     expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();

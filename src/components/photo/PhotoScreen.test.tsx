@@ -4,12 +4,12 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
+import { pressButton } from '@/testing/actions';
 import { pressAndroidBack, testOnAndroid } from '@/testing/androidBack';
 import { buildUser } from '@/testing/factories';
 import * as mockCamera from '@/testing/fakeCamera';
 import * as mockManipulator from '@/testing/fakeImageManipulator';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton } from '@/testing/pressButton';
 import { renderInApp } from '@/testing/render';
 
 import { PhotoScreen } from './PhotoScreen';
@@ -28,7 +28,7 @@ beforeEach(() => {
   imageFiles.set(ORIGINAL_URI, { width: 800, height: 600, format: 'jpeg' });
   Object.assign(cameraPermission, { status: 'granted', canAskAgain: true });
   takePictureAsync.mockResolvedValue({ uri: ORIGINAL_URI });
-  (launchImageLibraryAsync as jest.Mock).mockResolvedValue({ assets: [{ uri: ORIGINAL_URI }] });
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: ORIGINAL_URI }] });
 });
 
 async function renderCropPreview() {
@@ -58,6 +58,17 @@ describe('upload', () => {
     const upload = await submitPhoto(await renderCropPreview());
 
     expect(upload).toEqual({ width: 1024, height: 1024, format: 'jpeg' });
+  });
+
+  test.each([
+    ['a.heic', 'jpeg'],
+    ['b.jpg', 'heic'],
+  ])('sends %s, whose content is %s, as JPEG', async (fileName, format) => {
+    const uri = `file:///${fileName}`;
+    imageFiles.set(uri, { width: 800, height: 600, format });
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri }] });
+
+    expect(await submitPhoto(await renderCropPreview())).toMatchObject({ format: 'jpeg' });
   });
 
   test('does not enlarge a small photo', async () => {
@@ -111,7 +122,7 @@ describe('upload', () => {
 
 describe('library', () => {
   test('a cancelled picker changes nothing', async () => {
-    (launchImageLibraryAsync as jest.Mock).mockResolvedValue({ assets: null });
+    launchImageLibraryAsync.mockResolvedValue({ assets: null });
     await renderInApp(<PhotoScreen />);
 
     await pressButton('Choose from library');

@@ -1,11 +1,11 @@
-import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { HorizonStatus } from '@/lib/api/generated';
+import { pressButton, setOnline } from '@/testing/actions';
 import { buildProUser, buildUser, buildWeek } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton, renderReveal } from '@/testing/renderReveal';
+import { renderReveal } from '@/testing/renderReveal';
 import { buildPortrait, mockWeeks } from '@/testing/revealApi';
 
 const delayedWeek = buildWeek({ status: 'failed', isDelayed: true, predictionId: null });
@@ -131,7 +131,7 @@ test('going offline shows a notice', async () => {
   await renderReveal();
   await screen.findByRole('button', { name: 'Prediction portrait' });
 
-  await act(async () => onlineManager.setOnline(false));
+  await setOnline(false);
 
   expect(screen.getByText('You’re offline. Showing saved portraits.')).toBeOnTheScreen();
 });

@@ -1,12 +1,13 @@
-import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 
 import { playSelectionHaptic, playSuccessHaptic } from '@/lib/haptics';
+import { pressButton, setOnline } from '@/testing/actions';
 import { buildProUser, buildUser, buildWeek } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
-import { listImageUris, pressButton, renderReveal } from '@/testing/renderReveal';
+import { listImageUris, renderReveal } from '@/testing/renderReveal';
 import { buildPortrait, buildWeekPortraits, mockWeeks } from '@/testing/revealApi';
 
 jest.mock('@/lib/haptics');
@@ -17,7 +18,7 @@ const proUser = buildProUser();
 
 const findPrediction = () => screen.findByRole('button', { name: 'Prediction portrait' });
 const getUri = (portraitId: string) => `file:///portrait-${portraitId}-full.jpg`;
-const scrubTo = (index: number) => fireEvent(screen.getByLabelText('Week'), 'valueChange', index);
+const scrubTo = (index: number) => fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', index);
 
 describe('week selection', () => {
   test('the latest week is the default', async () => {
@@ -149,7 +150,7 @@ describe('drift', () => {
     await waitFor(() =>
       expect(services.fileCache.findFile).toHaveBeenCalledWith(expect.stringContaining('week-0')),
     );
-    await act(async () => onlineManager.setOnline(false));
+    await setOnline(false);
 
     scrubTo(0);
 

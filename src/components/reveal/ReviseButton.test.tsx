@@ -3,9 +3,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { HabitLog, WeekPortraits } from '@/lib/api/generated';
 import { HABIT_TYPES } from '@/lib/habits';
 import { listWeekDates } from '@/lib/weeks/calendar';
+import { pressButton } from '@/testing/actions';
 import { buildProUser, buildWeek } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
-import { pressButton, renderReveal } from '@/testing/renderReveal';
+import { renderReveal } from '@/testing/renderReveal';
 import { mockWeeks } from '@/testing/revealApi';
 
 const week = buildWeek();

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressButton } from '@/testing/actions';
 import { buildUser } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
 import { renderInApp } from '@/testing/render';
@@ -12,7 +13,7 @@ const revokedConsent = { ...buildUser().consent, aiPortraitGranted: false };
 async function toggleAndAnswer(buttonName, user = buildUser()) {
   await renderInApp(<ConsentRow />, { user });
   await userEvent.press(await screen.findByRole('switch', { name: 'AI portraits' }));
-  await userEvent.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
 }
 
 test('revokes consent after confirmation', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/actions';
 import { mockApi } from '@/testing/mockApi';
 import { renderInApp } from '@/testing/render';
 
@@ -7,7 +8,7 @@ import { DeleteAccountRow } from './DeleteAccountRow';
 
 async function typeConfirmation(text) {
   const { sessionStore } = await renderInApp(<DeleteAccountRow />);
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete account' }));
+  await pressButton('Delete account');
   fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), text);
   return sessionStore;
 }

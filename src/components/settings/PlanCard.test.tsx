@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
+import { pressButton } from '@/testing/actions';
 import { buildUser } from '@/testing/factories';
 import { renderInApp } from '@/testing/render';
 
@@ -34,7 +35,7 @@ test.each([
 test('opens the Paywall', async () => {
   await renderPlan({});
 
-  await userEvent.press(await screen.findByRole('button', { name: /Free plan/ }));
+  await pressButton(/Free plan/);
 
   expect(router.push).toHaveBeenCalledWith('/paywall');
 });

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { pressButton } from '@/testing/actions';
 import { buildUser } from '@/testing/factories';
 import { createFakeServices } from '@/testing/fakeServices';
 import { mockApi } from '@/testing/mockApi';
@@ -22,10 +23,6 @@ async function renderReminders({ reminderTime = '21:00', permission = 'granted' 
     services: { push, DateTimeField: MorningTimeField },
   });
   return push;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function toggleReminderAndSave() {

@@ -1,7 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { pressButton, setOnline } from '@/testing/actions';
 import { mockApi } from '@/testing/mockApi';
 import { renderInApp } from '@/testing/render';
 
@@ -9,10 +9,6 @@ import { SettingsScreen } from './SettingsScreen';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('shows the app version', async () => {
   await renderInApp(<SettingsScreen />);
@@ -24,7 +20,7 @@ test('offline, says that changes need a connection', async () => {
   await renderInApp(<SettingsScreen />);
   await screen.findByText('user@example.com');
 
-  await act(async () => onlineManager.setOnline(false));
+  await setOnline(false);
 
   expect(screen.getByText(/Changes here need a connection/)).toBeOnTheScreen();
 });
@@ -49,6 +45,17 @@ test('shares the exported logs', async () => {
   await waitFor(() =>
     expect(services.sharing.shareFile).toHaveBeenCalledWith(expect.any(String), 'text/csv'),
   );
+});
+
+test('Export is enabled again although the share sheet never reports a result', async () => {
+  mockApi.onGet('/logs/export').reply(200, 'date,type,value');
+  const { services } = await renderInApp(<SettingsScreen />);
+  jest.mocked(services.sharing.shareFile).mockReturnValue(new Promise(jest.fn()));
+  await pressButton(/Export logs/);
+
+  await pressButton(/Export logs/);
+
+  await waitFor(() => expect(services.sharing.shareFile).toHaveBeenCalledTimes(2));
 });
 
 test('deletes all portraits after confirmation', async () => {

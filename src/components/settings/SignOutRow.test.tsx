@@ -1,16 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { useWeekLogs } from '@/hooks/useWeekLogs';
+import { pressButton } from '@/testing/actions';
 import { mockApi } from '@/testing/mockApi';
 import { renderInApp } from '@/testing/render';
 
 import { SignOutRow } from './SignOutRow';
 
 jest.mock('@/hooks/useWeekLogs');
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function pressSignOut({ pendingCount = 0, rejectedEntries = [] } = {}) {
   useWeekLogs.mockReturnValue({ pendingCount, rejectedEntries });

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/actions';
 import { buildUser } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
 import { renderInApp } from '@/testing/render';
@@ -8,7 +9,7 @@ import { TargetsSection } from './TargetsSection';
 
 async function typeSleepTarget(text) {
   await renderInApp(<TargetsSection />);
-  await userEvent.press(await screen.findByRole('button', { name: 'Sleep, 8 h' }));
+  await pressButton('Sleep, 8 h');
   fireEvent.changeText(screen.getByLabelText('Sleep in hours'), text);
 }
 
@@ -16,7 +17,7 @@ test('saves a target typed with a decimal comma, and keeps the other targets', a
   mockApi.onPut('/targets').reply(({ data }) => [200, buildUser({ targets: JSON.parse(data) })]);
   await typeSleepTarget('7,5');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: 'Sleep, 7.5 h' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Water, 2,000 ml' })).toBeOnTheScreen();
@@ -33,7 +34,7 @@ test('a failed save shows the error and keeps the typed value', async () => {
   mockApi.onPut('/targets').networkError();
   await typeSleepTarget('7');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByText(/can’t reach Morrow/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('7')).toBeOnTheScreen();

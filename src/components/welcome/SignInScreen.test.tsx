@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { advanceTime } from '@/testing/actions';
 import { pressAndroidBack, testOnAndroid } from '@/testing/androidBack';
 import { buildToken } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
@@ -12,8 +13,6 @@ import { SignInScreen } from './SignInScreen';
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 const TOKEN = buildToken('account-1');
-
-afterEach(() => jest.useRealTimers());
 
 function renderSignIn() {
   return renderInApp(<SignInScreen />, { user: null });
@@ -136,19 +135,17 @@ describe('code', () => {
   });
 
   test('a new code is unavailable during the countdown', async () => {
-    jest.useFakeTimers();
     await renderCodeForm();
 
-    act(() => jest.advanceTimersByTime(10_000));
+    await advanceTime(10_000);
 
     expect(screen.getByText('Resend in 20 s')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
   });
 
   test('a new code restarts the countdown', async () => {
-    jest.useFakeTimers();
     await renderCodeForm();
-    act(() => jest.advanceTimersByTime(30_000));
+    await advanceTime(30_000);
 
     fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 

@@ -7,14 +7,14 @@ function buildAnnual(price: number): Product {
   return { planId: 'annual', price, displayPrice: `$${price}` };
 }
 
-it('compares the annual price with twelve monthly payments', () => {
+test('compares the annual price with twelve monthly payments', () => {
   expect(computeAnnualSavingPercent([MONTHLY, buildAnnual(45)])).toBe(25);
 });
 
-it('claims no saving if the annual plan costs as much', () => {
+test('claims no saving if the annual plan costs as much', () => {
   expect(computeAnnualSavingPercent([MONTHLY, buildAnnual(60)])).toBeNull();
 });
 
-it('claims no saving without a monthly price', () => {
+test('claims no saving without a monthly price', () => {
   expect(computeAnnualSavingPercent([buildAnnual(45)])).toBeNull();
 });

@@ -19,7 +19,7 @@ function getSubmittedBodies() {
 }
 
 describe('getProducts', () => {
-  it('omits a plan that the store does not sell', async () => {
+  test('omits a plan that the store does not sell', async () => {
     const { store, billing } = createBilling();
     store.getProducts.mockResolvedValue([
       { id: 'app.morrow.pro.monthly', price: 700, displayPrice: '¥700' },
@@ -30,7 +30,7 @@ describe('getProducts', () => {
     ]);
   });
 
-  it('rejects if the store sells no plan', async () => {
+  test('rejects if the store sells no plan', async () => {
     const { store, billing } = createBilling();
     store.getProducts.mockResolvedValue([]);
 
@@ -39,7 +39,7 @@ describe('getProducts', () => {
 });
 
 describe('purchase', () => {
-  it('names the account as the buyer', async () => {
+  test('names the account as the buyer', async () => {
     const { store, billing } = createBilling();
 
     await billing.purchase('monthly');
@@ -47,7 +47,7 @@ describe('purchase', () => {
     expect(store.purchase).toHaveBeenCalledWith('app.morrow.pro.monthly', 'account-1');
   });
 
-  it('returns the entitlement that the server granted', async () => {
+  test('returns the entitlement that the server granted', async () => {
     mockApi.onPost('/purchases').reply(200, PRO_ENTITLEMENT);
 
     const result = await createBilling().billing.purchase('annual');
@@ -55,7 +55,7 @@ describe('purchase', () => {
     expect(result).toEqual({ status: 'unlocked', entitlement: PRO_ENTITLEMENT });
   });
 
-  it('finishes the transaction after the server answers, not before', async () => {
+  test('finishes the transaction after the server answers, not before', async () => {
     const { store, billing } = createBilling();
     let finishedCountDuringRequest;
     mockApi.onPost('/purchases').reply(() => {
@@ -69,15 +69,18 @@ describe('purchase', () => {
     expect(store.finishTransaction).toHaveBeenCalledWith('transaction-1');
   });
 
-  it.each([401, 422, 429, 503])('leaves the transaction unfinished after a %i', async (status) => {
-    const { store, billing } = createBilling();
-    mockApi.onPost('/purchases').reply(status);
+  test.each([401, 422, 429, 503])(
+    'leaves the transaction unfinished after a %i',
+    async (status) => {
+      const { store, billing } = createBilling();
+      mockApi.onPost('/purchases').reply(status);
 
-    expect(await billing.purchase('annual')).toEqual({ status: 'unverified' });
-    expect(store.finishTransaction).not.toHaveBeenCalled();
-  });
+      expect(await billing.purchase('annual')).toEqual({ status: 'unverified' });
+      expect(store.finishTransaction).not.toHaveBeenCalled();
+    },
+  );
 
-  it('leaves the transaction unfinished without a connection', async () => {
+  test('leaves the transaction unfinished without a connection', async () => {
     const { store, billing } = createBilling();
     mockApi.onPost('/purchases').networkError();
 
@@ -86,7 +89,7 @@ describe('purchase', () => {
     expect(store.finishTransaction).not.toHaveBeenCalled();
   });
 
-  it('finishes a transaction that the server stored for another account', async () => {
+  test('finishes a transaction that the server stored for another account', async () => {
     const { store, billing } = createBilling();
     mockApi.onPost('/purchases').reply(409, { code: 'purchase_owned_by_other_account' });
 
@@ -94,7 +97,7 @@ describe('purchase', () => {
     expect(store.finishTransaction).toHaveBeenCalled();
   });
 
-  it('unlocks even if the store fails to finish the transaction', async () => {
+  test('unlocks even if the store fails to finish the transaction', async () => {
     const { store, billing } = createBilling();
     store.finishTransaction.mockRejectedValue(new Error('StoreKit failed'));
     mockApi.onPost('/purchases').reply(200, PRO_ENTITLEMENT);
@@ -102,13 +105,13 @@ describe('purchase', () => {
     expect((await billing.purchase('annual')).status).toBe('unlocked');
   });
 
-  it('does not unlock if the server grants nothing', async () => {
+  test('does not unlock if the server grants nothing', async () => {
     mockApi.onPost('/purchases').reply(200, FREE_ENTITLEMENT);
 
     expect(await createBilling().billing.purchase('annual')).toEqual({ status: 'failed' });
   });
 
-  it('submits a pending Google purchase, so that the server tracks it', async () => {
+  test('submits a pending Google purchase, so that the server tracks it', async () => {
     const { store, billing } = createBilling();
     const transactions = [buildTransaction({ store: 'play_store' })];
     store.purchase.mockResolvedValue({ status: 'pending', transactions });
@@ -120,7 +123,7 @@ describe('purchase', () => {
 });
 
 describe('restore', () => {
-  it('submits every owned transaction as a restore', async () => {
+  test('submits every owned transaction as a restore', async () => {
     const { store, billing } = createBilling();
     const transactions = [buildTransaction({ receipt: 'a' }), buildTransaction({ receipt: 'b' })];
     store.restore.mockResolvedValue({ status: 'completed', transactions });
@@ -134,7 +137,7 @@ describe('restore', () => {
     ]);
   });
 
-  it('finds nothing in an expired purchase', async () => {
+  test('finds nothing in an expired purchase', async () => {
     const { store, billing } = createBilling();
     store.restore.mockResolvedValue({ status: 'completed', transactions: [buildTransaction()] });
     mockApi.onPost('/purchases').reply(200, FREE_ENTITLEMENT);
@@ -142,7 +145,7 @@ describe('restore', () => {
     expect(await billing.restore()).toEqual({ status: 'nothingToRestore' });
   });
 
-  it('reports an unreachable server as a failure, not as nothing to restore', async () => {
+  test('reports an unreachable server as a failure, not as nothing to restore', async () => {
     const { store, billing } = createBilling();
     store.restore.mockResolvedValue({ status: 'completed', transactions: [buildTransaction()] });
     mockApi.onPost('/purchases').networkError();
@@ -150,7 +153,7 @@ describe('restore', () => {
     expect(await billing.restore()).toEqual({ status: 'restoreFailed' });
   });
 
-  it('reports a dismissed password prompt', async () => {
+  test('reports a dismissed password prompt', async () => {
     const { store, billing } = createBilling();
     store.restore.mockResolvedValue({ status: 'cancelled', transactions: [] });
 
@@ -159,7 +162,7 @@ describe('restore', () => {
 });
 
 describe('replayTransactions', () => {
-  it('continues after a rejected transaction', async () => {
+  test('continues after a rejected transaction', async () => {
     const { store, billing } = createBilling();
     store.getUnfinishedTransactions.mockResolvedValue([
       buildTransaction({ id: 'rejected' }),
@@ -172,7 +175,7 @@ describe('replayTransactions', () => {
     expect(store.finishTransaction.mock.calls).toEqual([['accepted']]);
   });
 
-  it('never moves a purchase from another account', async () => {
+  test('never moves a purchase from another account', async () => {
     const { store, billing } = createBilling();
     store.getUnfinishedTransactions.mockResolvedValue([buildTransaction()]);
 

@@ -178,8 +178,6 @@ async function checkConvergence(steps: Step[], clockSkewMs: number) {
 }
 
 test('two devices converge on the latest write of each entry, none lost or doubled', async () => {
-  jest.useFakeTimers();
-
   await fc.assert(
     fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
