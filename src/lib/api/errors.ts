@@ -1,6 +1,8 @@
 import { isAxiosError } from 'axios';
 
 import { translate } from '@/i18n';
+import type { TranslationKey } from '@/i18n';
+import { parseJson } from '@/lib/json';
 
 import type { HttpError } from './generated';
 
@@ -8,8 +10,16 @@ export function getErrorStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
+/** A request for an image or for text receives its error's body in that form too. */
+type ErrorBody = HttpError | ArrayBuffer | string | null | undefined;
+
+function decodeErrorBody(body: ErrorBody): HttpError | null | undefined {
+  const content = body instanceof ArrayBuffer ? new TextDecoder().decode(body) : body;
+  return typeof content === 'string' ? parseJson<HttpError>(content) : content;
+}
+
 export function getErrorCode(error: unknown): string | undefined {
-  return isAxiosError<HttpError | null>(error) ? error.response?.data?.code : undefined;
+  return isAxiosError<ErrorBody>(error) ? decodeErrorBody(error.response?.data)?.code : undefined;
 }
 
 /** True if no response arrived: the device is offline, or the request timed out. */
@@ -23,9 +33,13 @@ export function isTransientError(error: unknown): boolean {
   return status === undefined || status === 408 || status === 429 || status >= 500;
 }
 
-/** Returns a general message. `error` is null for a query that is paused while offline. */
-export function describeError(error: unknown): string {
-  return translate(
-    error === null || isNetworkError(error) ? 'common.networkError' : 'common.unexpectedError',
-  );
+/** The messages of the API's error codes. */
+export type ErrorKeys = Partial<Record<string, TranslationKey>>;
+
+/** Falls back to a general message. `error` is null for a query that is paused while offline. */
+export function describeError(error: unknown, errorKeys: ErrorKeys = {}): string {
+  if (error === null || isNetworkError(error)) {
+    return translate('common.networkError');
+  }
+  return translate(errorKeys[getErrorCode(error) ?? ''] ?? 'common.unexpectedError');
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getMe } from '@/lib/api/generated';
+import { exportLogs, getMe, getPhoto } from '@/lib/api/generated';
 import { buildToken } from '@/testing/factories';
 import { createFakeServices } from '@/testing/fakeServices';
 import { mockApi } from '@/testing/mockApi';
@@ -87,4 +87,53 @@ test('a 401 for an earlier session does not end the current one', async () => {
   await sendFailingRequest(session);
 
   expect(store.getState().session.accountId).toBe('b');
+});
+
+describe('a 401 with account_deleted', () => {
+  const body = JSON.stringify({ code: 'account_deleted' });
+
+  test.each([
+    ['arraybuffer', getPhoto, Uint8Array.from(Buffer.from(body)).buffer],
+    ['text', exportLogs, body],
+  ])('is recognised with responseType %s', async (responseType, sendRequest, data) => {
+    const { session, store } = await signIn();
+    mockApi.onGet().reply(401, data);
+
+    await expect(sendRequest({ client: session.client, responseType })).rejects.toThrow();
+
+    expect(store.getState().endReason).toBe('accountDeleted');
+  });
+
+  test('deletes durable data even if another 401 arrives first', async () => {
+    const { session } = await signIn();
+    await session.end('expired');
+    mockApi.onGet('/me').reply(401, body);
+
+    await sendFailingRequest(session);
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('at launch', () => {
+  async function restoreSession(readToken) {
+    const { tokenStore } = createFakeServices();
+    const services = createFakeServices({ tokenStore: { ...tokenStore, readToken } });
+    const store = createSessionStore(services);
+    await store.getState().restoreSession();
+    return store.getState();
+  }
+
+  test('a stored token restores its session', async () => {
+    const { session } = await restoreSession(async () => buildToken('a'));
+
+    expect(session.accountId).toBe('a');
+  });
+
+  test.each([
+    ['unreadable', () => Promise.reject(new Error('The keystore could not decrypt the value.'))],
+    ['malformed', async () => 'not-a-jwt'],
+  ])('a token that is %s leads to sign-in', async (_fault, readToken) => {
+    expect(await restoreSession(readToken)).toMatchObject({ isRestored: true, session: null });
+  });
 });

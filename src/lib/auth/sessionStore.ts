@@ -39,8 +39,8 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       const isActive = (): boolean => get().session?.token === token;
 
       async function end(reason: SessionEndReason): Promise<void> {
-        // A concurrent request's 401 may arrive before the response to a sign-out.
-        const supersedesExpiry = reason === 'signedOut' && get().endReason === 'expired';
+        // A concurrent request's 401 may arrive before a sign-out's or a deletion's response.
+        const supersedesExpiry = reason !== 'expired' && get().endReason === 'expired';
         if (!isActive() && !supersedesExpiry) {
           return;
         }
@@ -67,8 +67,13 @@ export function createSessionStore(services: Services): StoreApi<SessionState> {
       endReason: null,
 
       async restoreSession() {
-        const token = await tokenStore.readToken();
-        set({ isRestored: true, session: token ? createSession(token) : null });
+        try {
+          const token = await tokenStore.readToken();
+          set({ isRestored: true, session: token ? createSession(token) : null });
+        } catch {
+          // The token is not deleted, because a locked keychain is readable at the next launch.
+          set({ isRestored: true, endReason: 'expired' });
+        }
       },
 
       async startSession(token) {

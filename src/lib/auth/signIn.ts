@@ -1,13 +1,12 @@
-import { translate } from '@/i18n';
-import type { TranslationKey } from '@/i18n';
 import { describeError, getErrorCode } from '@/lib/api/errors';
+import type { ErrorKeys } from '@/lib/api/errors';
 
 export const CODE_DIGIT_COUNT = 6;
 
 /** Catches typos only; the server validates the address. */
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
-const ERROR_KEYS: Partial<Record<string, TranslationKey>> = {
+const ERROR_KEYS: ErrorKeys = {
   invalid_fields: 'signIn.errors.invalidEmail',
   invalid_code: 'signIn.errors.invalidCode',
   expired_code: 'signIn.errors.expiredCode',
@@ -38,6 +37,5 @@ export function requiresNewCode(error: unknown): boolean {
 }
 
 export function describeSignInError(error: unknown): string {
-  const key = ERROR_KEYS[getErrorCode(error) ?? ''];
-  return key ? translate(key) : describeError(error);
+  return describeError(error, ERROR_KEYS);
 }

@@ -1,8 +1,8 @@
 import { translate } from '@/i18n';
-import type { TranslationKey } from '@/i18n';
-import { describeError, getErrorCode, getErrorStatus, isNetworkError } from '@/lib/api/errors';
+import { describeError, getErrorStatus, isNetworkError } from '@/lib/api/errors';
+import type { ErrorKeys } from '@/lib/api/errors';
 
-const ERROR_KEYS: Partial<Record<string, TranslationKey>> = {
+const ERROR_KEYS: ErrorKeys = {
   no_face: 'photo.errors.noFace',
   unsupported_format: 'photo.errors.unsupportedFormat',
   corrupt_photo: 'photo.errors.corrupt',
@@ -17,6 +17,5 @@ export function describeUploadError(error: unknown): string {
   if (getErrorStatus(error) === 413) {
     return translate('photo.errors.tooLarge');
   }
-  const key = ERROR_KEYS[getErrorCode(error) ?? ''];
-  return key ? translate(key) : describeError(error);
+  return describeError(error, ERROR_KEYS);
 }

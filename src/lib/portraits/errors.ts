@@ -1,20 +1,20 @@
 import { translate } from '@/i18n';
-import { describeError, getErrorCode, getErrorStatus } from '@/lib/api/errors';
+import { describeError, getErrorStatus } from '@/lib/api/errors';
+import type { ErrorKeys } from '@/lib/api/errors';
 
-const REFUSAL_CODES = [
-  'no_consent',
-  'no_photo',
-  'pro_required',
-  'revision_unavailable',
-  'revision_rendering',
-  'revision_exhausted',
-] as const;
+const ERROR_KEYS: ErrorKeys = {
+  no_consent: 'reveal.errors.no_consent',
+  no_photo: 'reveal.errors.no_photo',
+  pro_required: 'reveal.errors.pro_required',
+  revision_unavailable: 'reveal.errors.revision_unavailable',
+  revision_rendering: 'reveal.errors.revision_rendering',
+  revision_exhausted: 'reveal.errors.revision_exhausted',
+};
 
 /** Returns the message for a failed render or revision request. */
 export function describeRenderError(error: unknown): string {
   if (getErrorStatus(error) === 429) {
     return translate('reveal.errors.rate_limited');
   }
-  const code = REFUSAL_CODES.find((refusalCode) => refusalCode === getErrorCode(error));
-  return code ? translate(`reveal.errors.${code}`) : describeError(error);
+  return describeError(error, ERROR_KEYS);
 }
