@@ -17,10 +17,8 @@ import { useWeekLogs } from '@/hooks/useWeekLogs';
 import { translate } from '@/i18n';
 import type { HabitType } from '@/lib/api/generated';
 import { formatHabitValue } from '@/lib/habits';
+import { suggestValue } from '@/lib/logs/draft';
 import { describeLog } from '@/lib/logs/entries';
-
-const QUICK_EXERCISE_MIN = 30;
-const QUICK_WATER_ML = 250;
 
 interface QuickAddButtonProps {
   habit: HabitType;
@@ -35,12 +33,7 @@ export function QuickAddButton({ habit, date }: QuickAddButtonProps): ReactEleme
   const { openLogEntry } = useLogEntrySheet();
 
   const isEditing = habit === 'sleep' && getDailyTotals(date).sleep !== null;
-  const quickValues: Record<HabitType, number> = {
-    sleep: lastSleepValue ?? targets.sleepHours,
-    exercise: QUICK_EXERCISE_MIN,
-    water: QUICK_WATER_ML,
-  };
-  const log = { date, type: habit, value: quickValues[habit] };
+  const log = { date, type: habit, value: suggestValue(habit, targets, lastSleepValue) };
   const entry = describeLog(log);
 
   function handlePress(): void {

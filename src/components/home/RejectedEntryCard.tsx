@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { showSavedToast } from '@/components/logEntry/showSavedToast';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { InlineError } from '@/components/ui/InlineError';
@@ -20,6 +21,11 @@ interface RejectedEntryCardProps {
 
 export function RejectedEntryCard({ entry, targetDate }: RejectedEntryCardProps): ReactElement {
   const { moveRejectedLog, discardRejectedLog } = useLogActions();
+
+  function moveEntry(): void {
+    const message = translate('home.added', { entry: describeLog(entry) });
+    showSavedToast(message, moveRejectedLog(entry, targetDate));
+  }
   return (
     <Card style={styles.card}>
       <Text variant="bodyStrong" color="onCard">
@@ -35,7 +41,7 @@ export function RejectedEntryCard({ entry, targetDate }: RejectedEntryCardProps)
             variant="primary"
             isCompact
             label={translate('home.rejected.move', { weekday: formatDate(targetDate, 'weekday') })}
-            onPress={() => moveRejectedLog(entry, targetDate)}
+            onPress={moveEntry}
             style={styles.action}
           />
         )}

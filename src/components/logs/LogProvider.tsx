@@ -15,7 +15,9 @@ import { createLogStorage } from '@/lib/logs/logStorage';
 import { showToast } from '@/lib/toastStore';
 
 async function loadEngine(session: Session): Promise<LogEngine> {
-  const storage = createLogStorage(session.accountId);
+  const storage = createLogStorage(session.accountId, () =>
+    showToast({ message: translate('logEntry.queueLost') }),
+  );
   return new LogEngine(await storage.readState(), {
     api: createLogApi(session.client),
     storage,

@@ -42,6 +42,7 @@ export const logEntry = {
     deletion: 'It couldn’t be deleted, because that week had already closed.',
   },
   storageError: 'Your phone couldn’t store your logs. Free up some space, and stay online.',
+  queueLost: 'Some logs that hadn’t synced couldn’t be read. Please check this week’s.',
   exportOmission: {
     one: '1 log hasn’t synced yet, so the export leaves it out.',
     other: '%{count} logs haven’t synced yet, so the export leaves them out.',

@@ -4,7 +4,13 @@ import type { HabitLogInput } from '@/lib/api/generated';
 
 import type { RejectedEntry } from './entries';
 import type { LogEngine } from './logEngine';
-import { discardRejection, getCurrentVersion, getEntryKey, queueWrite } from './logState';
+import {
+  discardRejection,
+  getCurrentVersion,
+  getEntryKey,
+  queueWrite,
+  restoreRejection,
+} from './logState';
 import type { LogVersion } from './logState';
 
 export type NewLog = Pick<HabitLogInput, 'date' | 'type' | 'value'>;
@@ -16,16 +22,19 @@ export interface LogActions {
   addLog: (log: NewLog) => Undo;
   editLog: (entry: LogVersion, value: number) => Undo;
   deleteLog: (entry: LogVersion) => Undo;
-  moveRejectedLog: (entry: RejectedEntry, date: string) => void;
+  moveRejectedLog: (entry: RejectedEntry, date: string) => Undo;
   discardRejectedLog: (entry: RejectedEntry) => void;
 }
 
 export function createLogActions(engine: LogEngine, getNow: () => Date): LogActions {
-  function writeChange(change: Omit<LogVersion, 'updatedAt'>): Undo {
-    const previous = getCurrentVersion(engine.store.getState(), getEntryKey(change));
-    engine.applyChange((state) => queueWrite(state, change, getNow()));
+  function writeChange(change: Omit<LogVersion, 'updatedAt'>, writtenAt = getNow()): Undo {
+    const key = getEntryKey(change);
+    const previous = getCurrentVersion(engine.store.getState(), key);
+    engine.applyChange((state) => queueWrite(state, change, writtenAt));
     return () => {
-      writeChange(previous ?? { ...change, isDeleted: true });
+      // Undoing an unsent write keeps its time, so a close in between cannot reject a late log.
+      const isUnsent = key in engine.store.getState().pending;
+      writeChange(previous ?? { ...change, isDeleted: true }, isUnsent ? writtenAt : getNow());
     };
   }
 
@@ -44,10 +53,12 @@ export function createLogActions(engine: LogEngine, getNow: () => Date): LogActi
     discardRejectedLog,
 
     moveRejectedLog(entry, date) {
-      if (!entry.isDeleted) {
-        addLog({ date, type: entry.type, value: entry.value });
-      }
+      const undoAddition = addLog({ date, type: entry.type, value: entry.value });
       discardRejectedLog(entry);
+      return () => {
+        undoAddition();
+        engine.applyChange((state) => restoreRejection(state, entry));
+      };
     },
   };
 }

@@ -33,9 +33,6 @@ async function startDevice(options: Partial<LogEngineOptions> = {}) {
   };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-13T12:00:00Z') }));
-afterEach(() => jest.clearAllTimers());
-
 test('an entry is pending before any response arrives', async () => {
   serveLogs();
   const device = await startDevice();
@@ -182,6 +179,52 @@ test('undoing a second sleep log restores the first', async () => {
   device.addLog({ ...SLEEP, value: 9 })();
 
   expect(device.listEntries()).toMatchObject([{ value: 7 }]);
+});
+
+describe('an Undo just after the close', () => {
+  const CLOSE_TIME_MS = Date.parse('2027-01-17T19:00:00Z');
+
+  async function undoAcrossClose(device, writeChange) {
+    jest.setSystemTime(CLOSE_TIME_MS - 1000);
+    const undo = writeChange();
+    await device.engine.flush();
+    jest.setSystemTime(CLOSE_TIME_MS + 1000);
+    undo();
+    return Date.parse(device.listEntries()[0].updatedAt);
+  }
+
+  test('of an unsent deletion restores a late log, which the server accepts', async () => {
+    const device = await startDevice(OFFLINE);
+    device.addLog(WATER);
+
+    const stampMs = await undoAcrossClose(device, () => device.deleteLog(device.listEntries()[0]));
+
+    expect(stampMs).toBeLessThan(CLOSE_TIME_MS);
+  });
+
+  test('of a synced deletion is a write after the close, which the server rejects', async () => {
+    serveLogs();
+    const device = await startDevice();
+    device.addLog(WATER);
+
+    const stampMs = await undoAcrossClose(device, () => device.deleteLog(device.listEntries()[0]));
+
+    expect(stampMs).toBeGreaterThan(CLOSE_TIME_MS);
+  });
+});
+
+test('undoing a move restores the sleep entry that it replaced, and the rejected entry', async () => {
+  mockApi.onPost('/logs').replyOnce(409, { code: 'week_closed' });
+  serveLogs();
+  const device = await startDevice();
+  device.addLog({ ...SLEEP, date: '2027-01-10', value: 5 });
+  device.addLog(SLEEP);
+  await device.engine.flush();
+
+  device.moveRejectedLog(device.listRejectedEntries()[0], SLEEP.date)();
+
+  expect(device.listEntries()).toMatchObject([SLEEP]);
+  expect(device.listRejectedEntries()).toMatchObject([{ date: '2027-01-10', value: 5 }]);
 });
 
 test('nothing is stored or sent after the session ends', async () => {

@@ -106,6 +106,10 @@ export function discardRejection(state: LogState, key: string): LogState {
   return { ...state, rejected: omitKey(state.rejected, key) };
 }
 
+export function restoreRejection(state: LogState, write: RejectedWrite): LogState {
+  return { ...state, rejected: { ...state.rejected, [getEntryKey(write)]: write } };
+}
+
 export function evictSyncedBefore(state: LogState, date: string): LogState {
   const synced = Object.entries(state.synced).filter(([, version]) => version.date >= date);
   return { ...state, synced: Object.fromEntries(synced) };
