@@ -2,15 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { refreshUserAndWeeks } from '@/lib/api/queryKeys';
+import { subscribeToDeadline } from '@/lib/deadline';
 
 import { useUser } from './useUser';
 
-/** `setTimeout` fires at once for a longer delay. */
-const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 /** Allows for a device clock that is slightly ahead of the server's. */
 const CLOCK_MARGIN_MS = 1000;
 
-/** Refetches when a subscription's period ends, so that an open screen locks or renews. */
+/** Refetches when a subscription's period ends, to learn whether it renewed. */
 export function useEntitlementExpiry(): void {
   const { isPro, expiresAt } = useUser().entitlement;
   const queryClient = useQueryClient();
@@ -19,11 +18,7 @@ export function useEntitlementExpiry(): void {
     if (!isPro || expiresAt === null) {
       return;
     }
-    const delayMs = new Date(expiresAt).getTime() - Date.now() + CLOCK_MARGIN_MS;
-    const timeout = setTimeout(
-      () => refreshUserAndWeeks(queryClient),
-      Math.min(delayMs, MAX_TIMEOUT_MS),
-    );
-    return () => clearTimeout(timeout);
+    const deadlineMs = Date.parse(expiresAt) + CLOCK_MARGIN_MS;
+    return subscribeToDeadline(deadlineMs, () => refreshUserAndWeeks(queryClient));
   }, [isPro, expiresAt, queryClient]);
 }
