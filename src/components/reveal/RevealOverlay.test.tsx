@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { pressButton } from '@/testing/actions';
 import { buildProUser, buildUser, buildWeek } from '@/testing/factories';
 import { mockApi } from '@/testing/mockApi';
-import { layOutModal, pressButton, renderReveal } from '@/testing/renderReveal';
+import { layOutModal, renderReveal } from '@/testing/renderReveal';
 import { mockWeeks } from '@/testing/revealApi';
 
 const olderWeek = buildWeek({ id: 'week-0', startDate: '2026-12-28', predictionId: 'portrait-0' });
@@ -106,12 +107,12 @@ describe('deletion', () => {
 
 describe('share', () => {
   async function openShareCard(user = buildProUser()) {
-    const { services } = await renderReveal({ user });
+    const { services, sessionStore } = await renderReveal({ user });
     await pressButton('Share');
     layOutModal();
     const card = await screen.findByRole('img', { name: 'Preview of your share card' });
     await waitFor(() => expect(card.findAllByType(Image)).not.toHaveLength(0));
-    return { services, card, images: within(card).UNSAFE_getAllByType(Image) };
+    return { services, sessionStore, card, images: within(card).UNSAFE_getAllByType(Image) };
   }
 
   test('the card omits locked portraits', async () => {
@@ -150,6 +151,24 @@ describe('share', () => {
     );
     const [, content = ''] = jest.mocked(services.fileCache.writeFile).mock.lastCall ?? [];
     expect(Buffer.from(content).toString()).toContain('trainedAlgorithmicMedia');
+  });
+
+  test('a capture that outlasts the session is not stored', async () => {
+    const { services, sessionStore, images } = await openShareCard();
+    const jpeg = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
+    let finishCapture;
+    services.sharing.captureView.mockReturnValue(
+      new Promise((resolve) => {
+        finishCapture = () => resolve(jpeg);
+      }),
+    );
+    images.forEach((image) => fireEvent(image, 'display'));
+    await pressButton('Share image');
+    await act(() => sessionStore.getState().session.end('accountDeleted'));
+
+    await act(async () => finishCapture());
+
+    expect(services.fileCache.writeFile).not.toHaveBeenCalled();
   });
 
   test('a failed capture is shown', async () => {

@@ -10,8 +10,9 @@ import { InlineError } from '@/components/ui/InlineError';
 import { RADIUS } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
 import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
 import { translate } from '@/i18n';
-import { shareCard } from '@/lib/portraits/shareCard';
+import { writeShareCard } from '@/lib/portraits/shareCard';
 
 import { FullScreenModal } from './FullScreenModal';
 import { formatWeekLabel } from './labels';
@@ -25,9 +26,17 @@ interface SharePreviewProps extends ShareCardContent {
 export function SharePreview({ onClose, ...content }: SharePreviewProps): ReactElement {
   const styles = useStyles();
   const services = useServices();
+  const session = useSession();
   const cardRef = useRef<View>(null);
   const [displayedIds, setDisplayedIds] = useState<string[]>([]);
-  const sharing = useMutation({ mutationFn: (card: View) => shareCard(card, services) });
+  // The button waits for the capture only, because `shareFile` may never settle.
+  const sharing = useMutation({
+    mutationFn: (uri: string) => services.sharing.shareFile(uri, 'image/jpeg'),
+  });
+  const capture = useMutation({
+    mutationFn: (card: View) => writeShareCard(card, session, services),
+    onSuccess: (uri) => sharing.mutate(uri),
+  });
   const isCardComplete = content.portraits.every(({ id }) => displayedIds.includes(id));
 
   // The card is laid out at full size for the capture, and only drawn smaller.
@@ -57,15 +66,15 @@ export function SharePreview({ onClose, ...content }: SharePreviewProps): ReactE
       onClose={onClose}
       footer={
         <>
-          {sharing.isError && (
+          {(capture.isError || sharing.isError) && (
             <InlineError color="onBackgroundError" message={translate('reveal.share.failed')} />
           )}
           <Button
             label={translate(isCardComplete ? 'reveal.share.send' : 'reveal.share.waiting')}
             icon={Share}
             isDisabled={!isCardComplete}
-            isLoading={sharing.isPending}
-            onPress={() => cardRef.current && sharing.mutate(cardRef.current)}
+            isLoading={capture.isPending}
+            onPress={() => cardRef.current && capture.mutate(cardRef.current)}
           />
         </>
       }

@@ -1,5 +1,6 @@
 import type { View } from 'react-native';
 
+import type { Session } from '@/lib/auth/sessionStore';
 import type { Services } from '@/lib/services';
 
 import { insertAiMark } from './aiMark';
@@ -7,8 +8,15 @@ import { insertAiMark } from './aiMark';
 export const SHARE_CARD_FILE_NAME = 'morrow-reveal.jpg';
 const SHARE_CARD_SIZE_PX = { width: 1080, height: 1920 };
 
-export async function shareCard(card: View, { sharing, fileCache }: Services): Promise<void> {
+/** Returns the URI of the JPEG to share. */
+export async function writeShareCard(
+  card: View,
+  session: Session,
+  { sharing, fileCache }: Services,
+): Promise<string> {
   const jpeg = await sharing.captureView(card, SHARE_CARD_SIZE_PX);
-  const uri = await fileCache.writeFile(SHARE_CARD_FILE_NAME, insertAiMark(jpeg));
-  await sharing.shareFile(uri, 'image/jpeg');
+  if (!session.isActive()) {
+    throw new Error('The session ended while the card was being captured.');
+  }
+  return fileCache.writeFile(SHARE_CARD_FILE_NAME, insertAiMark(jpeg));
 }
