@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import type { Session } from '@/lib/auth/sessionStore';
 import type { Billing } from '@/lib/billing/billing';
 import { getProductId } from '@/lib/billing/products';
@@ -7,7 +9,6 @@ import type {
   StoreResult,
   StoreTransaction,
 } from '@/lib/billing/storeBillingModule';
-import { randomUUID } from 'expo-crypto';
 
 import { readRecords, updateRecords } from './billing/fakeStoreRecords';
 import { askForOutcome } from './billing/FakeStoreSheet';

@@ -1,6 +1,6 @@
-import { connectSocket } from '@/lib/api/socket';
 import { waitFor } from '@testing-library/react-native';
 
+import { connectSocket } from '@/lib/api/socket';
 
 import { createFakePush } from './FakePush';
 import { bannerNotifier, hideBanner, openBanner, useBannerStore } from './push/bannerNotifier';

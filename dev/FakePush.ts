@@ -1,10 +1,10 @@
-import { connectSocket } from '@/lib/api/socket';
-import type { Push } from '@/lib/push/push';
-import type { TokenStore } from '@/lib/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
+import { connectSocket } from '@/lib/api/socket';
+import type { Push } from '@/lib/push/push';
+import type { TokenStore } from '@/lib/services';
 
 import type { Notifier, PushMessage } from './push/notifier';
 

@@ -1,7 +1,8 @@
-import type { DeviceServices, Services } from '@/lib/services';
-import { registerApp } from '@/registerApp';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+
+import type { DeviceServices, Services } from '@/lib/services';
+import { registerApp } from '@/registerApp';
 
 import { DevOverlays } from './DevOverlays';
 import { createFakeBilling } from './FakeBilling';

@@ -1,11 +1,12 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, ScrollView } from 'react-native';
+import { create } from 'zustand';
+
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, ScrollView } from 'react-native';
-import { create } from 'zustand';
 
 const OUTCOMES = [
   { outcome: 'succeed', label: 'Buy' },
@@ -17,7 +18,7 @@ const OUTCOMES = [
   { outcome: 'cancel', label: 'Cancel' },
 ] as const;
 
-export type FakeOutcome = (typeof OUTCOMES)[number]['outcome'];
+type FakeOutcome = (typeof OUTCOMES)[number]['outcome'];
 
 interface OutcomeRequest {
   productId: string;

@@ -1,5 +1,6 @@
-import type { StoreTransaction } from '@/lib/billing/storeBillingModule';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { StoreTransaction } from '@/lib/billing/storeBillingModule';
 
 const STORAGE_KEY = 'dev/fakeStore';
 

@@ -1,9 +1,3 @@
-import { IconButton } from '@/components/ui/IconButton';
-import { IconSquare } from '@/components/ui/IconSquare';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { createStyleHook } from '@/hooks/useColors';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
@@ -11,6 +5,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/components/ui/IconButton';
+import { IconSquare } from '@/components/ui/IconSquare';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { createStyleHook } from '@/hooks/useColors';
 
 import { hideBanner, openBanner, useBannerStore } from './bannerNotifier';
 

@@ -1,14 +1,12 @@
-import type { PushEvent } from '@/lib/push/push';
-import type { Reminders } from '@/lib/reminders/reminders';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import type { PushEvent } from '@/lib/push/push';
 
 import type { Notifier, PushMessage } from './notifier';
 
 /** Set it to `blocked` to preview the app without notification permission. */
 const PERMISSION_KEY = 'dev/notificationPermission';
-const REMINDERS_KEY = 'dev/reminders';
 
 export const useBannerStore = create<{ message: PushMessage | null }>(() => ({ message: null }));
 
@@ -46,15 +44,5 @@ export const bannerNotifier: Notifier = {
   async showNotification(message) {
     useBannerStore.setState({ message });
     listeners.forEach((listener) => listener({ weekId: message.weekId, isOpened: false }));
-  },
-};
-
-/** Stores the schedule for inspection, and never fires it. */
-export const storedReminders: Reminders = {
-  replaceAll: (reminders) => AsyncStorage.setItem(REMINDERS_KEY, JSON.stringify(reminders)),
-
-  async clearAll() {
-    hideBanner();
-    await AsyncStorage.removeItem(REMINDERS_KEY);
   },
 };

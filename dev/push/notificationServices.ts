@@ -1,12 +1,13 @@
-import type { Reminders } from '@/lib/reminders/reminders';
-import type { Services, TokenStore } from '@/lib/services';
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
+import type { Reminders } from '@/lib/reminders/reminders';
+import type { Services, TokenStore } from '@/lib/services';
 
 import { createFakePush } from '../FakePush';
-import { bannerNotifier, storedReminders } from './bannerNotifier';
+import { bannerNotifier } from './bannerNotifier';
 import type { Notifier } from './notifier';
+import { storedReminders } from './storedReminders';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Importing expo-notifications throws in Expo Go on Android. */
 function loadLocalNotifications(): { notifier: Notifier; reminders: Reminders } {

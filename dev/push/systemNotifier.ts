@@ -1,7 +1,7 @@
+import { scheduleNotificationAsync } from 'expo-notifications';
 
 import { REVEAL_CHANNEL_ID } from '@/lib/push/channels';
 import { expoPush } from '@/lib/push/expoPush';
-import { scheduleNotificationAsync } from 'expo-notifications';
 
 import type { Notifier } from './notifier';
 

@@ -9,7 +9,7 @@ import { cacheEntitlement } from '@/lib/billing/entitlementCache';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
-export type CheckoutAction = { type: 'purchase'; planId: Plan } | { type: 'restore' };
+type CheckoutAction = { type: 'purchase'; planId: Plan } | { type: 'restore' };
 
 export function useBilling(): Billing {
   const { createBilling } = useServices();

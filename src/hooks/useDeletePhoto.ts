@@ -2,8 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { deletePhoto } from '@/lib/api/generated';
-import type { User } from '@/lib/api/generated';
-import { refreshUserAndWeeks, USER_KEY } from '@/lib/api/queryKeys';
+import { cachePhoto } from '@/lib/photo/photoCache';
 
 import { useSession } from './useSession';
 
@@ -12,9 +11,6 @@ export function useDeletePhoto(): UseMutationResult<unknown, Error, void> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deletePhoto({ client }),
-    onSuccess: () => {
-      queryClient.setQueryData<User>(USER_KEY, (user) => user && { ...user, photo: null });
-      void refreshUserAndWeeks(queryClient);
-    },
+    onSuccess: () => cachePhoto(queryClient, null),
   });
 }

@@ -2,11 +2,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { uploadPhoto } from '@/lib/api/generated';
-import type { BaselinePhoto, User } from '@/lib/api/generated';
-import { refreshUserAndWeeks, USER_KEY } from '@/lib/api/queryKeys';
+import type { BaselinePhoto } from '@/lib/api/generated';
 import type { Crop } from '@/lib/photo/crop';
 import { cropPhoto } from '@/lib/photo/localPhoto';
 import type { LocalPhoto } from '@/lib/photo/localPhoto';
+import { cachePhoto } from '@/lib/photo/photoCache';
 
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -26,9 +26,6 @@ export function usePhotoUpload(photo: LocalPhoto): UseMutationResult<BaselinePho
       });
       return data;
     },
-    onSuccess: (newPhoto) => {
-      queryClient.setQueryData<User>(USER_KEY, (user) => user && { ...user, photo: newPhoto });
-      void refreshUserAndWeeks(queryClient);
-    },
+    onSuccess: (newPhoto) => cachePhoto(queryClient, newPhoto),
   });
 }

@@ -5,8 +5,8 @@ import { randomUUID } from 'expo-crypto';
 import { listLogs, requestRevision } from '@/lib/api/generated';
 import type { HabitLog, Week } from '@/lib/api/generated';
 import { refreshUserAndWeeks, WEEKS_KEY } from '@/lib/api/queryKeys';
-import type { RevisionEntry } from '@/lib/portraits/revision';
-import { addDaysToDate, DAYS_PER_WEEK } from '@/lib/weeks/calendar';
+import type { NewLog } from '@/lib/logs/logActions';
+import { getWeekEndDate } from '@/lib/weeks/calendar';
 
 import { useLogEngine } from './useLogEngine';
 import { useSession } from './useSession';
@@ -20,7 +20,7 @@ export function useClosedWeekLogs(week: Week): UseQueryResult<HabitLog[]> {
     queryFn: async () => {
       // A late log may still be pending on this device.
       await logEngine.flush();
-      const query = { from: week.startDate, to: addDaysToDate(week.startDate, DAYS_PER_WEEK - 1) };
+      const query = { from: week.startDate, to: getWeekEndDate(week.startDate) };
       return (await listLogs({ client, query })).data.items;
     },
     gcTime: 0,
@@ -28,13 +28,11 @@ export function useClosedWeekLogs(week: Week): UseQueryResult<HabitLog[]> {
   });
 }
 
-export function useRequestRevision(
-  weekId: string,
-): UseMutationResult<unknown, Error, RevisionEntry[]> {
+export function useRequestRevision(weekId: string): UseMutationResult<unknown, Error, NewLog[]> {
   const { client } = useSession();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (entries: RevisionEntry[]) => {
+    mutationFn: (entries: NewLog[]) => {
       const updatedAt = new Date().toISOString();
       const logs = entries.map((entry) => ({ ...entry, id: randomUUID(), updatedAt }));
       return requestRevision({ client, path: { week_id: weekId }, body: { logs } });

@@ -3,7 +3,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { addDaysToDate, DAYS_PER_WEEK } from '@/lib/weeks/calendar';
+import { getWeekEndDate } from '@/lib/weeks/calendar';
 
 const numberFormat = new Intl.NumberFormat(getLocales()[0].languageTag, {
   maximumFractionDigits: 2,
@@ -34,7 +34,7 @@ export function formatTime(time: Date): string {
 
 /** Returns "Jan 4 – 10", or "Dec 28 – Jan 3" across two months. */
 export function formatWeekRange(startDate: string): string {
-  const endDate = addDaysToDate(startDate, DAYS_PER_WEEK - 1);
+  const endDate = getWeekEndDate(startDate);
   const endStyle = isSameMonth(parseISO(startDate), parseISO(endDate))
     ? 'dayOfMonth'
     : 'shortMonthDay';

@@ -11,7 +11,7 @@ import { useOpenWeek } from '@/hooks/useOpenWeek';
 import { useServices } from '@/hooks/useServices';
 import { translate } from '@/i18n';
 import { formatWeekRange } from '@/lib/format';
-import { addDaysToDate, DAYS_PER_WEEK, toLocalDate } from '@/lib/weeks/calendar';
+import { getWeekEndDate, toLocalDate } from '@/lib/weeks/calendar';
 
 interface DateSelectorProps {
   date: string;
@@ -32,7 +32,7 @@ function DateNote({ message }: { message: string }): ReactElement {
 export function DateSelector({ date, onChange }: DateSelectorProps): ReactElement {
   const { DateTimeField } = useServices();
   const { startDate, defaultDate, isSundayEvening } = useOpenWeek();
-  const endDate = addDaysToDate(startDate, DAYS_PER_WEEK - 1);
+  const endDate = getWeekEndDate(startDate);
 
   return (
     <View style={styles.selector}>

@@ -1,15 +1,14 @@
-import type { HabitLog, HabitLogInput, HabitTargets, HabitType } from '@/lib/api/generated';
+import type { HabitLog, HabitTargets, HabitType } from '@/lib/api/generated';
 import { formatNumber } from '@/lib/format';
 import { getTarget, HABIT_TYPES } from '@/lib/habits';
 import { createDraft } from '@/lib/logs/draft';
 import type { LogDraft } from '@/lib/logs/draft';
 import { parseHabitValue } from '@/lib/logs/habitValue';
+import type { NewLog } from '@/lib/logs/logActions';
 import { listWeekDates } from '@/lib/weeks/calendar';
 
 /** The unsaved input of the Revise sheet, by date. */
 export type RevisionDraft = Partial<Record<string, LogDraft>>;
-export type RevisionEntry = Pick<HabitLogInput, 'date' | 'type' | 'value'>;
-
 export interface IncompleteDay {
   date: string;
   emptyHabits: HabitType[];
@@ -40,8 +39,8 @@ export function parseRevisionEntries(
   days: IncompleteDay[],
   draft: RevisionDraft,
   targets: HabitTargets,
-): RevisionEntry[] | null {
-  const entries: RevisionEntry[] = [];
+): NewLog[] | null {
+  const entries: NewLog[] = [];
   for (const { date, emptyHabits } of days) {
     const dayDraft = getDayDraft(draft, date);
     for (const type of emptyHabits.filter((habit) => dayDraft.selectedHabits.includes(habit))) {

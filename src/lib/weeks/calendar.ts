@@ -16,6 +16,10 @@ export function addDaysToDate(date: string, dayCount: number): string {
   return toLocalDate(addDays(parseISO(date), dayCount));
 }
 
+export function getWeekEndDate(startDate: string): string {
+  return addDaysToDate(startDate, DAYS_PER_WEEK - 1);
+}
+
 export function listWeekDates(startDate: string): string[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDaysToDate(startDate, index));
 }
@@ -33,7 +37,7 @@ export interface OpenWeek {
 }
 
 function computeEndsAt(startDate: string): Date {
-  return setHours(addDays(parseISO(startDate), DAYS_PER_WEEK - 1), CLOSE_HOUR);
+  return setHours(parseISO(getWeekEndDate(startDate)), CLOSE_HOUR);
 }
 
 /** Rolls the server's last known open week forward to `now`, in the device's timezone. */

@@ -2,7 +2,7 @@ import { translate } from '@/i18n';
 import type { DeepDive, HabitBreakdown, HabitType } from '@/lib/api/generated';
 import { formatHabitValue } from '@/lib/habits';
 
-export interface Insight {
+interface Insight {
   label: string;
   headline: string;
   detail: string;

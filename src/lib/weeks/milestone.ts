@@ -1,6 +1,6 @@
 import { HABIT_DAYS_PER_WEEK, HIGH_TIER_MIN_COUNT, MID_TIER_MIN_COUNT } from './completeness';
 
-export interface Milestone {
+interface Milestone {
   name: 'toMidTier' | 'toHighTier' | 'toComplete';
   remainingCount: number;
 }
