@@ -104,10 +104,12 @@ class ProductionStack:
         httpx.get(f"{origin}/health", timeout=BOOT_TIMEOUT_SECONDS, trust_env=False)
         return ApiServer(process, origin)
 
-    def start_worker(self, concurrency: int = 4) -> subprocess.Popen[bytes]:
+    def start_worker(self, concurrency: int = 4, *worker_arguments: str) -> subprocess.Popen[bytes]:
         options = ["--pool=threads", f"--concurrency={concurrency}", "--without-mingle"]
         hostname = f"--hostname={uuid4().hex[:8]}@localhost"
-        return self.start_python([*CELERY_ARGUMENTS, "worker", *options, hostname])
+        return self.start_python(
+            [*CELERY_ARGUMENTS, "worker", *options, hostname, *worker_arguments]
+        )
 
     def start_beat(self, schedule_path: Path) -> subprocess.Popen[bytes]:
         return self.start_python([*CELERY_ARGUMENTS, "beat", f"--schedule={schedule_path}"])
