@@ -10,37 +10,44 @@ import { ConsentSheet } from './ConsentSheet';
 interface PortraitSetup {
   /** Asks for what portraits still need: consent if it is off, then a photo if there is none. */
   startSetup: () => void;
+  /** Asks for consent if it is off, then for a photo, even if there is one. */
+  startPhotoChange: () => void;
   /** Render it in a component that stays mounted once consent is granted. */
   consentSheet: ReactElement | null;
 }
 
-function requestMissingPhoto(user: User): void {
-  if (!user.photo) {
+type PhotoRequest = 'ifMissing' | 'always';
+
+function requestPhoto(user: User, request: PhotoRequest): void {
+  if (request === 'always' || !user.photo) {
     router.push('/photo');
   }
 }
 
 export function usePortraitSetup(): PortraitSetup {
   const user = useUser();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Set while the consent sheet is open.
+  const [pendingRequest, setPendingRequest] = useState<PhotoRequest | null>(null);
 
-  function startSetup(): void {
+  function startRequest(request: PhotoRequest): void {
     if (user.consent.aiPortraitGranted) {
-      requestMissingPhoto(user);
+      requestPhoto(user, request);
     } else {
-      setIsSheetOpen(true);
+      setPendingRequest(request);
     }
   }
 
-  function handleAccepted(updatedUser: User): void {
-    setIsSheetOpen(false);
-    requestMissingPhoto(updatedUser);
-  }
-
   return {
-    startSetup,
-    consentSheet: isSheetOpen ? (
-      <ConsentSheet onAccepted={handleAccepted} onClose={() => setIsSheetOpen(false)} />
-    ) : null,
+    startSetup: () => startRequest('ifMissing'),
+    startPhotoChange: () => startRequest('always'),
+    consentSheet: pendingRequest && (
+      <ConsentSheet
+        onAccepted={(updatedUser) => {
+          setPendingRequest(null);
+          requestPhoto(updatedUser, pendingRequest);
+        }}
+        onClose={() => setPendingRequest(null)}
+      />
+    ),
   };
 }

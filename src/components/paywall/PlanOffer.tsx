@@ -1,13 +1,14 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactElement } from 'react';
 
+import { LegalLinks } from '@/components/ui/LegalLinks';
 import { Notice } from '@/components/ui/Notice';
+import { TextLink } from '@/components/ui/TextLink';
 import { useCheckout, useProducts } from '@/hooks/useBilling';
 import { useUser } from '@/hooks/useUser';
 import { translate } from '@/i18n';
 
 import { CheckoutNotice } from './CheckoutNotice';
-import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
 import { StoreUnavailable } from './StoreUnavailable';
 
@@ -42,11 +43,13 @@ export function PlanOffer(): ReactElement {
           {notice}
         </>
       )}
-      <PaywallLinks
-        isRestoring={runningAction === 'restore'}
-        isRestoreDisabled={checkout.isPending}
-        onRestore={() => checkout.mutate({ type: 'restore' })}
-      />
+      <LegalLinks>
+        <TextLink
+          label={translate(runningAction === 'restore' ? 'paywall.restoring' : 'paywall.restore')}
+          isDisabled={checkout.isPending}
+          onPress={() => checkout.mutate({ type: 'restore' })}
+        />
+      </LegalLinks>
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { TextLink } from '@/components/ui/TextLink';
 import { SPACING } from '@/constants/layout';
 import { translate } from '@/i18n';
 
@@ -12,16 +12,6 @@ interface RevealFooterProps {
   onDelete: () => void;
 }
 
-function FooterLink({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
-  return (
-    <Touchable style={styles.link} onPress={onPress}>
-      <Text variant="captionStrong" color="onBackgroundMuted">
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 export function RevealFooter({ onReport, onDelete }: RevealFooterProps): ReactElement {
   return (
     <View>
@@ -29,8 +19,18 @@ export function RevealFooter({ onReport, onDelete }: RevealFooterProps): ReactEl
         {translate('common.disclaimer')}
       </Text>
       <View style={styles.links}>
-        {onReport && <FooterLink label={translate('reveal.report.open')} onPress={onReport} />}
-        <FooterLink label={translate('reveal.delete.open')} onPress={onDelete} />
+        {onReport && (
+          <TextLink
+            color="onBackgroundMuted"
+            label={translate('reveal.report.open')}
+            onPress={onReport}
+          />
+        )}
+        <TextLink
+          color="onBackgroundMuted"
+          label={translate('reveal.delete.open')}
+          onPress={onDelete}
+        />
       </View>
     </View>
   );
@@ -39,5 +39,4 @@ export function RevealFooter({ onReport, onDelete }: RevealFooterProps): ReactEl
 const styles = StyleSheet.create({
   disclaimer: { paddingHorizontal: SPACING.lg },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

@@ -36,14 +36,12 @@ export function PhotoDetails({
       onClose={onClose}
       footer={
         <>
-          {hasConsent && (
-            <Button
-              variant="primary"
-              icon={Camera}
-              label={translate('settings.photo.replace')}
-              onPress={onReplace}
-            />
-          )}
+          <Button
+            variant="primary"
+            icon={Camera}
+            label={translate('settings.photo.replace')}
+            onPress={onReplace}
+          />
           <Button
             variant="secondary"
             icon={Trash}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
@@ -38,13 +37,13 @@ function DeletePhotoDialog({ onClose }: { onClose: () => void }): ReactElement {
 
 export function PhotoRow(): ReactElement {
   const { photo } = useUser();
-  const { startSetup, consentSheet } = usePortraitSetup();
+  const { startPhotoChange, consentSheet } = usePortraitSetup();
   const [overlay, setOverlay] = useState<'details' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
 
   function replacePhoto(): void {
     closeOverlay();
-    router.push('/photo');
+    startPhotoChange();
   }
 
   return (
@@ -59,7 +58,7 @@ export function PhotoRow(): ReactElement {
               })
             : translate('settings.photo.missing')
         }
-        onPress={photo ? () => setOverlay('details') : startSetup}
+        onPress={photo ? () => setOverlay('details') : startPhotoChange}
       />
       {consentSheet}
       {overlay === 'details' && photo && (

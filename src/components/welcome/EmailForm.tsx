@@ -5,14 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CenteredHeading } from '@/components/ui/CenteredHeading';
+import { LegalLinks } from '@/components/ui/LegalLinks';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { SPACING } from '@/constants/layout';
 import { useCodeRequest } from '@/hooks/useSignIn';
 import { translate } from '@/i18n';
 import { describeSignInError, isEmailAddress } from '@/lib/auth/signIn';
-
-import { LegalLinks } from './LegalLinks';
 
 interface EmailFormProps {
   initialEmail: string;

@@ -39,8 +39,7 @@ export const settings = {
     missing: 'Add',
     preview: 'Your baseline photo',
     explanation: 'Every new portrait starts from this photo.',
-    explanationWithoutConsent:
-      'It isn’t sent anywhere while AI portraits are off. Turn them on to replace it.',
+    explanationWithoutConsent: 'It isn’t sent anywhere while AI portraits are off.',
     replace: 'Replace photo',
     delete: 'Delete photo',
     deleteTitle: 'Delete your photo?',
