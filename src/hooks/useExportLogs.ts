@@ -22,7 +22,18 @@ export function useExportLogs(): LogExport {
   const { fileCache, sharing } = useServices();
   const engine = useLogEngine();
 
-  async function shareCsv(): Promise<void> {
+  function showError(error: unknown): void {
+    showToast({ message: describeError(error) });
+  }
+
+  async function shareCsv(uri: string, omittedCount: number): Promise<void> {
+    await sharing.shareFile(uri, 'text/csv');
+    if (omittedCount > 0) {
+      showToast({ message: translate('logEntry.exportOmission', { count: omittedCount }) });
+    }
+  }
+
+  async function exportCsv(): Promise<void> {
     await engine.flush();
     const { pending, rejected } = engine.store.getState();
     const omittedCount = Object.keys({ ...pending, ...rejected }).length;
@@ -31,15 +42,10 @@ export function useExportLogs(): LogExport {
       return;
     }
     const uri = await fileCache.writeFile(EXPORT_FILE_NAME, String(csv));
-    await sharing.shareFile(uri, 'text/csv');
-    if (omittedCount > 0) {
-      showToast({ message: translate('logEntry.exportOmission', { count: omittedCount }) });
-    }
+    // `isExporting` must not wait for `shareFile`, which may never settle.
+    shareCsv(uri, omittedCount).catch(showError);
   }
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: shareCsv,
-    onError: (error) => showToast({ message: describeError(error) }),
-  });
+  const { mutate, isPending } = useMutation({ mutationFn: exportCsv, onError: showError });
   return { exportLogs: () => mutate(), isExporting: isPending };
 }

@@ -15,5 +15,11 @@ export function trackConnectivity(apiUrl: string): void {
       setOnline(state.isConnected !== false && state.isInternetReachable !== false);
     }),
   );
-  AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+  AppState.addEventListener('change', (status) => {
+    focusManager.setFocused(status === 'active');
+    // iOS reports no change of network to an app in the background.
+    if (status === 'active') {
+      void NetInfo.refresh();
+    }
+  });
 }

@@ -36,6 +36,7 @@ export interface Sharing {
     view: View,
     size: { width: number; height: number },
   ): Promise<Uint8Array<ArrayBuffer>>;
+  /** On iOS it never settles if the user picks an app and then cancels in that app. */
   shareFile(uri: string, mimeType: 'image/jpeg' | 'text/csv'): Promise<void>;
 }
 
