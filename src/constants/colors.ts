@@ -6,7 +6,7 @@ const SHARED_COLORS = {
   onBackgroundMuted: '#C9CBE0',
   onBackgroundSuccess: '#8FE8B0',
   onBackgroundWarning: '#FFCB8F',
-  onBackgroundError: '#FFB4B4',
+  onBackgroundError: '#FFBDBD',
   panel: '#FFFFFF17',
   panelBorder: '#FFFFFF24',
   accent: '#FFEAD7',

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { LogEntrySheetContext } from '@/hooks/useLogEntrySheet';
 import type { LogEntryRequest } from '@/hooks/useLogEntrySheet';
@@ -26,7 +25,6 @@ export function LogEntrySheetProvider({ children }: PropsWithChildren): ReactEle
   );
 
   function closeSheet(): void {
-    Keyboard.dismiss();
     setInitialDraft(null);
   }
 

@@ -4,7 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Adjustable } from '@/components/ui/Adjustable';
+import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
@@ -19,9 +20,7 @@ import { allowsFraction, parseHabitValue, stepHabitValue } from '@/lib/logs/habi
 import { StepButton } from './StepButton';
 
 const INPUT_WIDTH = 76;
-const MAX_INPUT_SCALE = 2;
 const MAX_TEXT_LENGTH = 8;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface StepperControlsProps {
   habit: HabitType;
@@ -41,7 +40,7 @@ export function StepperControls({
   onFocus,
 }: StepperControlsProps): ReactElement {
   const colors = useColors();
-  const inputScale = Math.min(useWindowDimensions().fontScale, MAX_INPUT_SCALE);
+  const inputScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const names = {
     habit: translate(`habits.${habit}.name`),
     unit: translate(`habits.${habit}.longUnit`),
@@ -58,20 +57,15 @@ export function StepperControls({
   return (
     <View style={styles.controls}>
       {/* A sibling, because an accessible parent would hide the input from screen readers. */}
-      <View
-        accessible
-        role="slider"
-        accessibilityRole="adjustable"
-        aria-label={names.habit}
-        // The native range takes integers; the text is what is announced.
-        aria-valuemin={Math.floor(minValue)}
-        aria-valuemax={HABIT_RULES[habit].maxValue}
-        aria-valuenow={Math.round(parseHabitValue(habit, text).value ?? minValue)}
-        aria-valuetext={`${text} ${names.unit}`}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
+      <Adjustable
+        label={names.habit}
+        value={{
+          min: Math.floor(minValue),
+          max: HABIT_RULES[habit].maxValue,
+          now: Math.round(parseHabitValue(habit, text).value ?? minValue),
+          text: `${text} ${names.unit}`,
+        }}
+        onAdjust={stepValue}
         style={StyleSheet.absoluteFill}
       />
       <StepButton
@@ -89,7 +83,7 @@ export function StepperControls({
           enterKeyHint="done"
           selectTextOnFocus
           maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={MAX_INPUT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onChangeText={onChangeText}
           onFocus={onFocus}
           style={[styles.input, { color: colors[color] }]}

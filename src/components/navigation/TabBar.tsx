@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -26,6 +26,8 @@ const TAB_ICONS = {
 
 /** The bar's height is fixed, as in the system's own tab bars, so its labels barely scale. */
 const MAX_LABEL_SCALE = 1.2;
+/** iOS has no trait for `tab`, so VoiceOver would announce plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarProps extends BottomTabBarProps {
   onAddPress: () => void;
@@ -41,7 +43,7 @@ export function TabBar({ state, navigation, onAddPress }: TabBarProps): ReactEle
     return (
       <View role="tablist" style={styles.slot}>
         <Touchable
-          role="tab"
+          role={TAB_ROLE}
           aria-selected={isSelected}
           style={[styles.tab, isSelected && styles.selectedTab]}
           onPress={() => {

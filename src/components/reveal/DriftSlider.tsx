@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Adjustable } from '@/components/ui/Adjustable';
 import { ScoreChart } from '@/components/ui/ScoreChart';
 import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
@@ -45,25 +46,32 @@ export function DriftSlider({ weeks, selectedWeek, onSelect }: DriftSliderProps)
           label={translate('reveal.chartLabel', { count: weeks.length, first, last })}
         />
       </View>
-      <Slider
-        aria-label={translate('reveal.sliderLabel')}
-        aria-valuemin={0}
-        aria-valuemax={weeks.length - 1}
-        aria-valuenow={selectedIndex}
-        aria-valuetext={dates[selectedIndex]}
-        // Unlike a View, the native slider does not translate `aria-*` props.
-        accessibilityLabel={translate('reveal.sliderLabel')}
-        accessibilityValue={{ text: dates[selectedIndex] }}
-        tapToSeek
-        step={1}
-        maximumValue={weeks.length - 1}
-        value={selectedIndex}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.panelBorder}
-        thumbTintColor={colors.onBackground}
-        style={styles.slider}
-        onValueChange={selectIndex}
-      />
+      {/* On iOS, the native slider's container hides it from VoiceOver's swipes. */}
+      <Adjustable
+        label={translate('reveal.sliderLabel')}
+        value={{
+          min: 0,
+          max: weeks.length - 1,
+          now: selectedIndex,
+          text: formatDate(selectedWeek.startDate, 'shortMonthDay'),
+        }}
+        onAdjust={(direction) => selectIndex(selectedIndex + direction)}
+        style={styles.touchArea}
+      >
+        <View aria-hidden>
+          <Slider
+            tapToSeek
+            step={1}
+            maximumValue={weeks.length - 1}
+            value={selectedIndex}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.panelBorder}
+            thumbTintColor={colors.onBackground}
+            style={styles.slider}
+            onValueChange={selectIndex}
+          />
+        </View>
+      </Adjustable>
       <View aria-hidden style={styles.labels}>
         <Text variant="footnoteStrong" color="onBackgroundMuted">
           {first}
@@ -82,7 +90,8 @@ export function DriftSlider({ weeks, selectedWeek, onSelect }: DriftSliderProps)
 const styles = StyleSheet.create({
   chart: { paddingHorizontal: 5 },
   // The touch area overlaps the chart and the labels, which take no touches.
-  slider: { height: MIN_TOUCH_SIZE, marginTop: -SPACING.lg, marginBottom: -SPACING.sm, zIndex: 1 },
+  touchArea: { marginTop: -SPACING.lg, marginBottom: -SPACING.sm, zIndex: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
   labels: { flexDirection: 'row', gap: SPACING.sm },
   hint: { flex: 1 },
 });

@@ -13,6 +13,9 @@ import { Text } from '@/components/ui/Text';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { translate } from '@/i18n';
 
+/** The modal does not scroll, so larger text would leave its content no space. */
+export const MAX_MODAL_FONT_SCALE = 1.35;
+
 interface FullScreenModalProps {
   eyebrow: string;
   title: string;
@@ -46,13 +49,24 @@ export function FullScreenModal({
       {/* On Android, a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Background isStage>
-          <View style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.column, { marginTop: insets.top, marginBottom: insets.bottom }]}
+          >
             <View style={styles.header}>
               <View style={styles.titles}>
-                <Text variant="captionStrong" color="onBackgroundMuted">
+                <Text
+                  variant="captionStrong"
+                  maxFontSizeMultiplier={MAX_MODAL_FONT_SCALE}
+                  color="onBackgroundMuted"
+                >
                   {eyebrow}
                 </Text>
-                <Text role="heading" variant="subheading">
+                <Text
+                  role="heading"
+                  variant="subheading"
+                  maxFontSizeMultiplier={MAX_MODAL_FONT_SCALE}
+                >
                   {title}
                 </Text>
               </View>

@@ -2,11 +2,11 @@ import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { Adjustable } from '@/components/ui/Adjustable';
 import { FaceImage } from '@/components/ui/FaceImage';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +15,7 @@ import { createStyleHook } from '@/hooks/useColors';
 import { translate } from '@/i18n';
 import type { RemoteImage } from '@/lib/files/images';
 
+import { MAX_MODAL_FONT_SCALE } from './FullScreenModal';
 import type { TileSize } from './triptychLayout';
 
 const INITIAL_PERCENT = 50;
@@ -44,10 +45,8 @@ export function PhotoComparison({
     .onUpdate(({ x }) => dividerPercent.set(clamp((100 * x) / width, 0, 100)))
     .onEnd(() => scheduleOnRN(setRestingPercent, Math.round(dividerPercent.get())));
 
-  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const step =
-      nativeEvent.actionName === 'increment' ? ACTION_STEP_PERCENT : -ACTION_STEP_PERCENT;
-    const percent = Math.min(Math.max(restingPercent + step, 0), 100);
+  function stepDivider(direction: 1 | -1): void {
+    const percent = Math.min(Math.max(restingPercent + direction * ACTION_STEP_PERCENT, 0), 100);
     dividerPercent.set(percent);
     setRestingPercent(percent);
   }
@@ -64,38 +63,46 @@ export function PhotoComparison({
   }));
 
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        accessible
-        role="slider"
-        accessibilityRole="adjustable"
-        aria-label={translate('reveal.viewer.divider')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={restingPercent}
-        aria-valuetext={translate('reveal.viewer.dividerValue', { percent: restingPercent })}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={handleAction}
-        style={StyleSheet.absoluteFill}
-      >
-        <Text variant="captionStrong" style={[styles.tag, styles.portraitTag]}>
-          {portraitLabel}
-        </Text>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
-          <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
-            <FaceImage image={photo} width={height} />
-            <Text variant="captionStrong" style={[styles.tag, styles.photoTag]}>
-              {translate('reveal.viewer.today')}
-            </Text>
+    <Adjustable
+      label={translate('reveal.viewer.divider')}
+      value={{
+        min: 0,
+        max: 100,
+        now: restingPercent,
+        text: translate('reveal.viewer.dividerValue', { percent: restingPercent }),
+      }}
+      onAdjust={stepDivider}
+      style={StyleSheet.absoluteFill}
+    >
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Text
+            variant="captionStrong"
+            maxFontSizeMultiplier={MAX_MODAL_FONT_SCALE}
+            style={[styles.tag, styles.portraitTag]}
+          >
+            {portraitLabel}
+          </Text>
+          <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
+            <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
+              <FaceImage image={photo} width={height} />
+              <Text
+                variant="captionStrong"
+                maxFontSizeMultiplier={MAX_MODAL_FONT_SCALE}
+                style={[styles.tag, styles.photoTag]}
+              >
+                {translate('reveal.viewer.today')}
+              </Text>
+            </Animated.View>
           </Animated.View>
-        </Animated.View>
-        <Animated.View style={[styles.divider, dividerStyle]}>
-          <View style={styles.handle}>
-            <Icon icon={ChevronsLeftRight} color="onAccent" />
-          </View>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+          <Animated.View style={[styles.divider, dividerStyle]}>
+            <View style={styles.handle}>
+              <Icon icon={ChevronsLeftRight} color="onAccent" />
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </Adjustable>
   );
 }
 

@@ -11,7 +11,7 @@ import { translate } from '@/i18n';
 import type { Portrait, Week } from '@/lib/api/generated';
 import { getPhotoImage } from '@/lib/files/images';
 
-import { FullScreenModal } from './FullScreenModal';
+import { FullScreenModal, MAX_MODAL_FONT_SCALE } from './FullScreenModal';
 import { formatWeekLabel } from './labels';
 import { PhotoComparison } from './PhotoComparison';
 import { PortraitImage } from './PortraitImage';
@@ -60,11 +60,16 @@ export function PortraitViewer({
       footer={
         <>
           {(isPhotoAvailable || !photo) && (
-            <Text variant="bodyStrong" isCentered>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_MODAL_FONT_SCALE} isCentered>
               {translate(photo ? 'reveal.viewer.hint' : 'reveal.viewer.noPhotoHint')}
             </Text>
           )}
-          <Text variant="footnote" color="onBackgroundMuted" isCentered>
+          <Text
+            variant="footnote"
+            maxFontSizeMultiplier={MAX_MODAL_FONT_SCALE}
+            color="onBackgroundMuted"
+            isCentered
+          >
             {translate('common.disclaimer')}
           </Text>
         </>

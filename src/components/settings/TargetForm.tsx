@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { HabitStepper } from '@/components/logEntry/HabitStepper';
 import { SheetBody } from '@/components/ui/SheetBody';
 import { Text } from '@/components/ui/Text';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useUser, useUserMutation } from '@/hooks/useUser';
 import { translate } from '@/i18n';
 import { setTargets } from '@/lib/api/generated';
@@ -21,6 +22,7 @@ interface TargetFormProps {
 
 export function TargetForm({ habit, onClose }: TargetFormProps): ReactElement {
   const { targets } = useUser();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const { mutate, isPending, error } = useUserMutation<HabitTargets>(setTargets);
   const [text, setText] = useState(() => formatNumber(getTarget(targets, habit)));
   const { step, targetField } = HABIT_RULES[habit];
@@ -48,9 +50,11 @@ export function TargetForm({ habit, onClose }: TargetFormProps): ReactElement {
         minValue={minValue}
         onChangeText={setText}
       />
-      <Text variant="caption" color="onCardMuted">
-        {translate('settings.targets.explanation')}
-      </Text>
+      {!isKeyboardVisible && (
+        <Text variant="caption" color="onCardMuted">
+          {translate('settings.targets.explanation')}
+        </Text>
+      )}
     </SheetBody>
   );
 }

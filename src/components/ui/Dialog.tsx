@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -9,6 +9,7 @@ import { describeError } from '@/lib/api/errors';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { FormScrollView } from './FormScrollView';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
 
@@ -46,8 +47,8 @@ export function Dialog({
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <View onAccessibilityEscape={onCancel} style={styles.scrim}>
+        <FormScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <Card style={styles.dialog}>
             <Text role="heading" variant="subheading" color="onCard">
               {title}
@@ -65,8 +66,8 @@ export function Dialog({
             />
             <Button variant="secondary" label={translate('common.cancel')} onPress={onCancel} />
           </Card>
-        </ScrollView>
-      </KeyboardAvoidingView>
+        </FormScrollView>
+      </View>
     </Modal>
   );
 }

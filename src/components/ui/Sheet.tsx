@@ -2,14 +2,15 @@ import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { createStyleHook } from '@/hooks/useColors';
-import { translate } from '@/i18n';
 import { hideToast } from '@/lib/toastStore';
+
+import { useHiddenUnderlay } from './SheetUnderlay';
 
 interface SheetProps {
   /** Called on a swipe down, a backdrop tap or Android's back button; it must unmount the sheet. */
@@ -20,15 +21,19 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** A screen reader would tap its centre, which the sheet may cover, so it is hidden from them. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.6}
-      accessibilityLabel={translate('common.close')}
-    />
+    <View aria-hidden style={useStyles().backdrop}>
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole="none"
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+      />
+    </View>
   );
 }
 
@@ -45,11 +50,20 @@ function Handle(): ReactElement {
 export function Sheet({ onClose, isRequired = false, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   useBackHandler(isRequired ? null : onClose);
+  useHiddenUnderlay();
   useEffect(() => {
+    const modal = modalRef.current;
     // A toast would cover the sheet's buttons.
     hideToast();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      // An unmount alone strands a sheet that has not begun to open, and the keyboard's events
+      // interrupt the close that it starts. `dismiss` forces the close.
+      modal?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
 
   function handleDismiss(): void {
@@ -71,7 +85,10 @@ export function Sheet({ onClose, isRequired = false, children }: SheetProps): Re
       handleComponent={Handle}
       enablePanDownToClose={!isRequired}
       keyboardBlurBehavior="restore"
-      topInset={insets.top + SPACING.sm}
+      topInset={insets.top}
+      // The tallest position must be below the one that a keyboard pushes the sheet to. If they are
+      // equal, the library ignores content that grows as the keyboard hides, and clips the footer.
+      maxDynamicContentSize={frame.height - insets.top - SPACING.sm}
       onDismiss={handleDismiss}
     >
       {children}
@@ -80,6 +97,7 @@ export function Sheet({ onClose, isRequired = false, children }: SheetProps): Re
 }
 
 const useStyles = createStyleHook((colors) => ({
+  backdrop: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
   surface: {
     backgroundColor: colors.card,
     borderTopLeftRadius: RADIUS.sheet,

@@ -7,7 +7,7 @@ import { TEXT_STYLES } from '@/constants/typography';
 import type { TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/useColors';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

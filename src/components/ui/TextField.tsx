@@ -7,7 +7,7 @@ import { TEXT_STYLES } from '@/constants/typography';
 import { createStyleHook, useColors } from '@/hooks/useColors';
 
 import { InlineError } from './InlineError';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -24,6 +24,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
       </Text>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={useColors().onCardMuted}
         style={[styles.input, error !== undefined && styles.invalid, style]}
         {...inputProps}
@@ -37,6 +38,8 @@ const useStyles = createStyleHook((colors) => ({
   field: { gap: SPACING.sm },
   input: {
     ...TEXT_STYLES.lead,
+    // iOS misplaces a single-line input's text when it has a line height.
+    lineHeight: undefined,
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.button,

@@ -42,7 +42,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <Screen>
+      <Screen hasInput>
         <View style={styles.header}>
           <IconButton icon={ChevronLeft} label={translate('common.back')} onPress={goBack} />
           <View style={styles.logo}>
