@@ -62,7 +62,7 @@ limiter = Limiter(get_client_key)
 
 
 def enforce_rate_limit(rate_limit: str, scope: str, key: str) -> None:
-    """Count a request under a `key` that is known only after its body is validated.
+    """Count a request under `key`, after its route's own limit and validation have passed.
 
     The route must also have a `limiter` decorator: its check selects the in-memory fallback
     while Redis is unreachable.

@@ -2,7 +2,9 @@ import json
 from uuid import uuid4
 
 import pytest
+from limits import parse
 
+from morrow.crash_reports.routes import TOTAL_RATE_LIMIT
 from tests.factories import create_auth_headers, insert_user
 
 STACK = "at HomeScreen (address at main.jsbundle:1:482913)\nat renderRoot (main.jsbundle:1:77)"
@@ -48,3 +50,17 @@ def test_eleventh_report_in_an_hour_is_refused(client):
     statuses = [post_report(client).status_code for _ in range(11)]
 
     assert statuses == [204] * 10 + [429]
+
+
+def test_rejected_reports_of_one_client_do_not_block_other_clients(client):
+    for _ in range(parse(TOTAL_RATE_LIMIT).amount):
+        post_report(client)
+
+    assert post_report(client, environ_base={"REMOTE_ADDR": "198.51.100.7"}).status_code == 204
+
+
+def test_total_limit_spans_clients(client, monkeypatch):
+    monkeypatch.setattr("morrow.crash_reports.routes.TOTAL_RATE_LIMIT", "1/hour")
+    post_report(client)
+
+    assert post_report(client, environ_base={"REMOTE_ADDR": "198.51.100.7"}).status_code == 429
