@@ -4,6 +4,7 @@ from http import HTTPStatus
 
 from apiflask import HTTPError
 from flask import Response, jsonify
+from werkzeug.http import HTTP_STATUS_CODES
 
 from morrow.api.schemas import ErrorBody
 
@@ -33,12 +34,13 @@ class InvalidFieldsError(ApiError):
 
 
 def build_error_response(error: HTTPError) -> Response:
-    status = HTTPStatus(error.status_code)
-    body = ErrorBody(code=status.name.lower(), message=error.message or status.phrase)
+    # Werkzeug's phrases, because `HTTPStatus` renames 413 and 422 in Python 3.13.
+    phrase = HTTP_STATUS_CODES[error.status_code]
+    body = ErrorBody(code=phrase.lower().replace(" ", "_"), message=error.message or phrase)
     if isinstance(error, ApiError):
         body.code = error.code
         body.fields = error.fields
     response = jsonify(body.model_dump(exclude_none=True))
-    response.status_code = status
+    response.status_code = error.status_code
     response.headers.extend(error.headers)
     return response

@@ -24,4 +24,4 @@ def test_deeply_nested_body_returns_422(client):
 def test_oversized_body_returns_413(client):
     response = client.post("/auth/code", json={"email": "a" * 100_000})
 
-    assert response.status_code == 413
+    assert (response.status_code, response.json["code"]) == (413, "request_entity_too_large")
