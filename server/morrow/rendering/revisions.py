@@ -41,8 +41,8 @@ def compute_revision_status(
     return RevisionStatus.AVAILABLE
 
 
-def select_new_logs(week: Week, logs: list[HabitLogInput]) -> list[HabitLogInput]:
-    """Drop the entries that an earlier request stored; each other one must fill an empty day."""
+def validate_revision_logs(week: Week, logs: list[HabitLogInput]) -> None:
+    """Each of `logs` must fill an empty habit-day of `week`, or be stored already."""
     end_date = compute_end_date(week.start_date)
     query = select(HabitLog).where(
         HabitLog.user_id == week.user_id,
@@ -53,7 +53,6 @@ def select_new_logs(week: Week, logs: list[HabitLogInput]) -> list[HabitLogInput
     stored_entries = {(log.id, log.date, log.type, log.value) for log in stored_logs}
     filled_habit_days = {(log.date, log.type) for log in stored_logs}
 
-    new_logs = []
     for index, log in enumerate(logs):
         if (log.id, log.date, log.type, log.value) in stored_entries:
             continue
@@ -63,8 +62,6 @@ def select_new_logs(week: Week, logs: list[HabitLogInput]) -> list[HabitLogInput
         if (log.date, log.type) in filled_habit_days:
             raise InvalidFieldsError({field_name: f"{log.date} already has a {log.type} log"})
         filled_habit_days.add((log.date, log.type))
-        new_logs.append(log)
-    return new_logs
 
 
 def schedule_revision(user: User, week: Week, logs: list[HabitLogInput], now: datetime) -> None:
@@ -76,7 +73,8 @@ def schedule_revision(user: User, week: Week, logs: list[HabitLogInput], now: da
         raise ApiError(HTTPStatus.CONFLICT, f"revision_{status}", REFUSAL_MESSAGES[status])
     require_consent_and_photo(user)
 
-    insert_late_logs(user, select_new_logs(week, logs), now)
+    validate_revision_logs(week, logs)
+    insert_late_logs(user, logs, now)
     figures = build_figures(user, week)
     if job is not None and job.revised_figures == figures:
         retry_job(job, now)

@@ -177,3 +177,17 @@ def test_entry_with_the_id_of_another_log_is_rejected(week, pro_user, pro_api):
     log = build_log(week) | {"id": str(insert_log(pro_user).id)}
 
     assert list(pro_api.request_revision(week, [log]).json["fields"]) == ["logs.0.id"]
+
+
+def test_error_index_counts_entries_that_are_already_stored(
+    week, pro_user, pro_api, model, task_queue
+):
+    stored_log = build_log(week)
+    model.side_effects = build_model_errors()
+    pro_api.request_revision(week, [stored_log])
+    task_queue.run_all_tasks()
+    invalid_log = build_log(week, day_index=2) | {"id": str(insert_log(pro_user).id)}
+
+    response = pro_api.request_revision(week, [stored_log, invalid_log])
+
+    assert list(response.json["fields"]) == ["logs.1.id"]
