@@ -3,7 +3,6 @@
 import json
 from pathlib import Path
 
-import trustme
 from cryptography import x509
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import ec, rsa
@@ -25,8 +24,7 @@ def write_apple_key(directory: Path) -> Path:
     return path
 
 
-def write_root_certificate(directory: Path) -> Path:
-    root = x509.load_pem_x509_certificate(trustme.CA().cert_pem.bytes())
+def write_root_certificate(directory: Path, root: x509.Certificate) -> Path:
     path = directory / "root.cer"
     path.write_bytes(root.public_bytes(serialization.Encoding.DER))
     return path

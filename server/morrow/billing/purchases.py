@@ -79,7 +79,8 @@ def record_purchase(
     previous_owner_id = purchase.user_id if purchase else None
     chosen_owner_id = choose_owner_id(purchase, state, submitter_id, is_restore)
     owner = lock_user(chosen_owner_id) if chosen_owner_id else None
-    owner_id = owner.id if owner else None
+    # A plan change made in the store can name the original buyer, whose account may be deleted.
+    owner_id = owner.id if owner else previous_owner_id
 
     if purchase is None:
         purchase = Purchase(

@@ -17,7 +17,7 @@ VALIDITY = timedelta(days=1000)
 ASN1_NULL = b"\x05\x00"
 
 
-def to_milliseconds(moment):
+def convert_to_milliseconds(moment):
     return None if moment is None else int(moment.timestamp() * 1000)
 
 
@@ -56,7 +56,7 @@ class CertificateChain:
         ]
 
     def sign_payload(self, payload, *, x5c=None):
-        claims = {"signedDate": to_milliseconds(get_now())} | payload
+        claims = {"signedDate": convert_to_milliseconds(get_now())} | payload
         return jwt.encode(
             {name: value for name, value in claims.items() if value is not None},
             jwt.Key.load(self.leaf_key, "ES256"),

@@ -1,12 +1,10 @@
 """Runs the production verifier against local store servers."""
 
-import json
 from dataclasses import replace
 
 import pytest
-from cryptography.hazmat.primitives.asymmetric import ec, rsa
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
+from dev.credentials import write_apple_key, write_root_certificate, write_service_account
 from morrow.billing.app_store import AppStoreSettings
 from morrow.billing.play_store import PlayStoreSettings
 from morrow.billing.store_verifier import StorePurchaseVerifier
@@ -16,23 +14,9 @@ from tests.billing.stores import APP_APPLE_ID, LocalAppStore, LocalPlayStore
 from tests.factories import insert_user
 
 
-def encode_private_key(key):
-    return key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
-
-
 @pytest.fixture(scope="session")
 def chain():
     return CertificateChain()
-
-
-@pytest.fixture(scope="session")
-def app_store_api_key():
-    return ec.generate_private_key(ec.SECP256R1())
-
-
-@pytest.fixture(scope="session")
-def service_account_pem():
-    return encode_private_key(rsa.generate_private_key(65537, 2048)).decode()
 
 
 @pytest.fixture
@@ -51,31 +35,23 @@ def store(request):
 
 
 @pytest.fixture
-def app_store_settings(httpserver, tmp_path, chain, app_store_api_key):
-    (tmp_path / "key.p8").write_bytes(encode_private_key(app_store_api_key))
-    (tmp_path / "root.cer").write_bytes(chain.root.public_bytes(Encoding.DER))
+def app_store_settings(httpserver, tmp_path, chain):
     return AppStoreSettings(
         app_store_app_apple_id=APP_APPLE_ID,
         app_store_issuer_id="issuer-id",
         app_store_key_id="KEYID",
-        app_store_private_key_path=tmp_path / "key.p8",
-        app_store_root_certificate_path=tmp_path / "root.cer",
+        app_store_private_key_path=write_apple_key(tmp_path),
+        app_store_root_certificate_path=write_root_certificate(tmp_path, chain.root),
         app_store_api_url=httpserver.url_for("/Production"),
         app_store_sandbox_api_url=httpserver.url_for("/Sandbox"),
     )
 
 
 @pytest.fixture
-def play_store_settings(httpserver, tmp_path, service_account_pem):
-    account = {
-        "project_id": "morrow",
-        "client_email": "billing@example.com",
-        "private_key": service_account_pem,
-        "token_uri": httpserver.url_for("/token"),
-    }
-    (tmp_path / "account.json").write_text(json.dumps(account))
+def play_store_settings(httpserver, tmp_path):
+    account_path = write_service_account(tmp_path, httpserver.url_for("/token"))
     return PlayStoreSettings(
-        play_store_service_account_path=tmp_path / "account.json",
+        play_store_service_account_path=account_path,
         play_store_api_url=httpserver.url_for("/").rstrip("/"),
     )
 

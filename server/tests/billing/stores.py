@@ -8,7 +8,7 @@ from uuid import uuid4
 from werkzeug import Response
 
 from morrow.clock import get_now
-from tests.billing.certificates import to_milliseconds
+from tests.billing.certificates import convert_to_milliseconds
 
 APP_APPLE_ID = 1234567890
 PERIOD = timedelta(days=30)
@@ -36,32 +36,32 @@ class LocalAppStore:
         pattern = re.compile(r"/(Production|Sandbox)/inApps/v1/(subscriptions|transactions)/\w+$")
         httpserver.expect_request(pattern).respond_with_handler(self.handle_request)
 
-    def sell(self, user, plan="monthly", **transaction_fields):
+    def sell_plan(self, user, plan="monthly", **transaction_fields):
         now = get_now()
         transaction = {
             "bundleId": "app.morrow.mobile",
             "environment": "Production",
             "originalTransactionId": str(2000000000 + len(self.records)),
             "productId": f"app.morrow.pro.{plan}",
-            "purchaseDate": to_milliseconds(now),
+            "purchaseDate": convert_to_milliseconds(now),
             "transactionReason": "PURCHASE",
             "appAccountToken": str(user.id) if user else None,
-            "expiresDate": None if plan == "lifetime" else to_milliseconds(now + PERIOD),
+            "expiresDate": None if plan == "lifetime" else convert_to_milliseconds(now + PERIOD),
         } | transaction_fields
         record = {"transaction": transaction, "status": 1, "renewal": {"autoRenewStatus": 1}}
         self.records[transaction["originalTransactionId"]] = record
         receipt = self.chain.sign_payload(transaction)
         return Sale("app_store", transaction["productId"], receipt, record)
 
-    def renew(self, sale):
+    def renew_subscription(self, sale):
         transaction = sale.record["transaction"]
         transaction["transactionReason"] = "RENEWAL"
         transaction["purchaseDate"] = transaction["expiresDate"]
         transaction["expiresDate"] += PERIOD // timedelta(milliseconds=1)
 
-    def refund(self, sale):
+    def refund_sale(self, sale):
         sale.record["status"] = 5
-        sale.record["transaction"]["revocationDate"] = to_milliseconds(get_now())
+        sale.record["transaction"]["revocationDate"] = convert_to_milliseconds(get_now())
 
     def build_notification(self, notification_type, sale, **data_fields):
         data = {
@@ -114,7 +114,7 @@ class LocalPlayStore:
             re.compile(f"{PLAY_PATH}/"), headers={"Authorization": "Bearer access-token"}
         ).respond_with_handler(self.handle_request)
 
-    def sell(self, user, plan="monthly", **record_fields):
+    def sell_plan(self, user, plan="monthly", **record_fields):
         token = f"token.{uuid4().hex}"
         product_id = f"app.morrow.pro.{plan}"
         order_id = f"GPA.{len(self.records)}"
@@ -141,7 +141,7 @@ class LocalPlayStore:
         self.records[token] = record | record_fields
         return Sale("play_store", product_id, token, self.records[token])
 
-    def renew(self, sale):
+    def renew_subscription(self, sale):
         line_item = sale.record["lineItems"][0]
         line_item["expiryTime"] = (get_now() + PERIOD).isoformat()
         line_item["latestSuccessfulOrderId"] += "..0"

@@ -3,17 +3,18 @@ from datetime import timedelta
 import jwt
 import pytest
 
+from dev.credentials import APPLE_KEY
 from morrow.billing.app_store_payloads import SignedPayload
 from morrow.billing.app_store_signatures import verify_signed_payload
 from morrow.billing.verifier import InvalidReceiptError
 from morrow.clock import get_now
-from tests.billing.certificates import VALIDITY, CertificateChain, to_milliseconds
+from tests.billing.certificates import VALIDITY, CertificateChain, convert_to_milliseconds
 from tests.billing.helpers import is_pro, submit_purchase
 from tests.billing.stores import PERIOD
 
 
 def test_transaction_under_another_root_is_rejected(client, user, app_store):
-    sale = app_store.sell(user)
+    sale = app_store.sell_plan(user)
     receipt = CertificateChain().sign_payload(sale.record["transaction"])
 
     assert submit_purchase(client, user, sale, receipt=receipt).json["code"] == "invalid_receipt"
@@ -34,7 +35,7 @@ def test_chain_of_two_certificates_is_rejected(chain):
 
 
 def test_unsigned_data_is_rejected(chain):
-    claims = {"signedDate": to_milliseconds(get_now())}
+    claims = {"signedDate": convert_to_milliseconds(get_now())}
     unsigned_data = jwt.encode(claims, None, "none", headers={"x5c": chain.x5c})
 
     with pytest.raises(InvalidReceiptError):
@@ -50,7 +51,9 @@ def test_certificate_without_its_marker_is_rejected(missing_marker):
 
 
 def test_certificate_that_expired_before_signing_is_rejected(chain):
-    signed_data = chain.sign_payload({"signedDate": to_milliseconds(get_now() + 2 * VALIDITY)})
+    signed_data = chain.sign_payload(
+        {"signedDate": convert_to_milliseconds(get_now() + 2 * VALIDITY)}
+    )
 
     with pytest.raises(InvalidReceiptError):
         verify_signed_payload(signed_data, SignedPayload, chain.root)
@@ -69,26 +72,28 @@ def test_certificate_that_expired_after_signing_is_accepted(chain, clock):
     [{"bundleId": "com.example.other"}, {"environment": "Xcode"}, {"environment": "LocalTesting"}],
 )
 def test_transaction_of_another_app_or_environment_is_rejected(client, user, app_store, fields):
-    response = submit_purchase(client, user, app_store.sell(user, **fields))
+    response = submit_purchase(client, user, app_store.sell_plan(user, **fields))
 
     assert response.json["code"] == "invalid_receipt"
 
 
 def test_sandbox_purchase_of_app_review_is_accepted(client, user, app_store):
-    assert submit_purchase(client, user, app_store.sell(user, environment="Sandbox")).json["isPro"]
+    assert submit_purchase(client, user, app_store.sell_plan(user, environment="Sandbox")).json[
+        "isPro"
+    ]
 
 
 @pytest.mark.parametrize("plan", ["monthly", "lifetime"])
 def test_transaction_signed_before_its_refund_grants_nothing(client, user, app_store, plan):
-    sale = app_store.sell(user, plan)
-    app_store.refund(sale)
+    sale = app_store.sell_plan(user, plan)
+    app_store.refund_sale(sale)
 
     assert submit_purchase(client, user, sale).json["isPro"] is False
 
 
 @pytest.mark.parametrize("status", [2, 3], ids=["expired", "billing retry"])
 def test_ended_subscription_is_stored_as_lapsed(client, user, app_store, clock, status):
-    sale = app_store.sell(user)
+    sale = app_store.sell_plan(user)
     sale.record["status"] = status
     clock.shift(PERIOD)
 
@@ -98,11 +103,11 @@ def test_ended_subscription_is_stored_as_lapsed(client, user, app_store, clock, 
 
 
 def test_grace_period_extends_pro(client, user, app_store, clock):
-    sale = app_store.sell(user)
+    sale = app_store.sell_plan(user)
     clock.shift(PERIOD)
     sale.record["status"] = 4
     grace_period_end = get_now() + timedelta(days=16)
-    sale.record["renewal"]["gracePeriodExpiresDate"] = to_milliseconds(grace_period_end)
+    sale.record["renewal"]["gracePeriodExpiresDate"] = convert_to_milliseconds(grace_period_end)
 
     submit_purchase(client, user, sale)
 
@@ -110,17 +115,17 @@ def test_grace_period_extends_pro(client, user, app_store, clock):
 
 
 def test_state_of_another_subscription_in_the_answer_is_ignored(client, user, app_store):
-    app_store.refund(app_store.sell(user, "annual"))
+    app_store.refund_sale(app_store.sell_plan(user, "annual"))
 
-    assert submit_purchase(client, user, app_store.sell(user)).json["isPro"]
+    assert submit_purchase(client, user, app_store.sell_plan(user)).json["isPro"]
 
 
-def test_api_token_names_the_key_and_the_app(client, user, app_store, app_store_api_key):
-    submit_purchase(client, user, app_store.sell(user))
+def test_api_token_names_the_key_and_the_app(client, user, app_store):
+    submit_purchase(client, user, app_store.sell_plan(user))
 
     token = jwt.decode_complete(
         app_store.requests[0].authorization.token,
-        jwt.Key.load(app_store_api_key.public_key(), "ES256"),
+        jwt.Key.load(APPLE_KEY.public_key(), "ES256"),
         audience="appstoreconnect-v1",
         issuer="issuer-id",
     )

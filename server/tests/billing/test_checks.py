@@ -17,14 +17,14 @@ BEAT_INTERVAL = timedelta(minutes=5)
 
 @pytest.fixture
 def sale(client, user, store):
-    sale = store.sell(user)
+    sale = store.sell_plan(user)
     submit_purchase(client, user, sale)
     return sale
 
 
 def test_check_finds_a_renewal(user, store, sale, clock, task_queue):
     clock.shift(PERIOD)
-    store.renew(sale)
+    store.renew_subscription(sale)
 
     run_due_checks(task_queue)
     clock.shift(PERIOD - timedelta(days=1))
@@ -33,7 +33,7 @@ def test_check_finds_a_renewal(user, store, sale, clock, task_queue):
 
 
 def test_check_finds_an_expiry(client, user, play_store, clock, task_queue):
-    sale = play_store.sell(user)
+    sale = play_store.sell_plan(user)
     submit_purchase(client, user, sale)
     clock.shift(PERIOD)
     sale.record["subscriptionState"] = "SUBSCRIPTION_STATE_EXPIRED"
@@ -46,9 +46,9 @@ def test_check_finds_an_expiry(client, user, play_store, clock, task_queue):
 def test_check_finds_a_refund_whose_notification_was_lost(
     client, user, app_store, clock, task_queue
 ):
-    sale = app_store.sell(user, "lifetime")
+    sale = app_store.sell_plan(user, "lifetime")
     submit_purchase(client, user, sale)
-    app_store.refund(sale)
+    app_store.refund_sale(sale)
 
     clock.shift(timedelta(days=1))
     run_due_checks(task_queue)
@@ -57,7 +57,7 @@ def test_check_finds_a_refund_whose_notification_was_lost(
 
 
 def test_cancelled_subscription_lapses_without_a_check(client, user, app_store, clock):
-    sale = app_store.sell(user)
+    sale = app_store.sell_plan(user)
     sale.record["renewal"]["autoRenewStatus"] = 0
     submit_purchase(client, user, sale)
 
@@ -97,7 +97,7 @@ def test_pro_has_no_gap_across_the_renewal_date(user, store, sale, clock, task_q
     assert pro_states == {True}
 
 
-def test_unconfirmed_renewal_does_not_grant_pro_for_ever(user, store, sale, clock, task_queue):
+def test_unconfirmed_renewal_does_not_grant_pro_indefinitely(user, store, sale, clock, task_queue):
     store.is_down = True
     clock.shift(PERIOD + MAX_UNCONFIRMED_RENEWAL_DURATION)
 
@@ -120,13 +120,13 @@ def test_store_that_denies_a_verified_purchase_removes_nothing(
 def test_receipt_grants_nothing_during_an_outage(client, user, store):
     store.is_down = True
 
-    response = submit_purchase(client, user, store.sell(user))
+    response = submit_purchase(client, user, store.sell_plan(user))
 
     assert (response.json["code"], is_pro(user)) == ("store_unavailable", False)
 
 
 def test_receipt_from_an_outage_is_granted_without_the_app(client, user, store):
-    sale = store.sell(user)
+    sale = store.sell_plan(user)
     store.is_down = True
     submit_purchase(client, user, sale)
     submit_purchase(client, user, sale)
@@ -140,7 +140,7 @@ def test_receipt_from_an_outage_is_granted_without_the_app(client, user, store):
 
 def test_invalid_receipt_from_an_outage_is_discarded(client, user, play_store):
     play_store.is_down = True
-    submit_purchase(client, user, play_store.sell(user), receipt="invented")
+    submit_purchase(client, user, play_store.sell_plan(user), receipt="invented")
     play_store.is_down = False
 
     tasks.retry_unverified_receipts()
@@ -151,4 +151,4 @@ def test_invalid_receipt_from_an_outage_is_discarded(client, user, play_store):
 def test_google_token_endpoint_failure_counts_as_an_outage(client, user, play_store, httpserver):
     httpserver.expect_oneshot_request("/token").respond_with_data(status=500)
 
-    assert submit_purchase(client, user, play_store.sell(user)).status_code == 503
+    assert submit_purchase(client, user, play_store.sell_plan(user)).status_code == 503

@@ -17,7 +17,7 @@ from tests.billing.helpers import submit_purchase
     ],
 )
 def test_constraint_rejects_a_violation(client, user, app_store, model, values, constraint_name):
-    submit_purchase(client, user, app_store.sell(user))
+    submit_purchase(client, user, app_store.sell_plan(user))
 
     with pytest.raises(IntegrityError, match=constraint_name):
         db.session.execute(update(model).values(values))

@@ -12,13 +12,15 @@ WEBHOOK_PATH = "/webhooks/app-store"
 
 @pytest.fixture
 def sale(client, user, app_store):
-    sale = app_store.sell(user)
+    sale = app_store.sell_plan(user)
     submit_purchase(client, user, sale)
     return sale
 
 
 def test_notification_grants_a_purchase_that_the_app_never_submitted(client, user, app_store):
-    notification = app_store.build_notification("ONE_TIME_CHARGE", app_store.sell(user, "lifetime"))
+    notification = app_store.build_notification(
+        "ONE_TIME_CHARGE", app_store.sell_plan(user, "lifetime")
+    )
 
     response = client.post(WEBHOOK_PATH, json=notification)
 
@@ -26,7 +28,7 @@ def test_notification_grants_a_purchase_that_the_app_never_submitted(client, use
 
 
 def test_renewal_extends_the_entitlement(client, user, app_store, sale):
-    app_store.renew(sale)
+    app_store.renew_subscription(sale)
 
     client.post(WEBHOOK_PATH, json=app_store.build_notification("DID_RENEW", sale))
 
@@ -42,7 +44,7 @@ def test_cancellation_keeps_the_paid_period(client, user, app_store, sale):
 
 
 def test_refund_removes_pro(client, user, app_store, sale):
-    app_store.refund(sale)
+    app_store.refund_sale(sale)
 
     client.post(WEBHOOK_PATH, json=app_store.build_notification("REFUND", sale))
 
@@ -50,7 +52,7 @@ def test_refund_removes_pro(client, user, app_store, sale):
 
 
 def test_reversed_refund_returns_pro(client, user, app_store, sale):
-    app_store.refund(sale)
+    app_store.refund_sale(sale)
     client.post(WEBHOOK_PATH, json=app_store.build_notification("REFUND", sale))
     sale.record["status"] = 1
     del sale.record["transaction"]["revocationDate"]
@@ -63,10 +65,10 @@ def test_reversed_refund_returns_pro(client, user, app_store, sale):
 def test_renewal_delivered_after_a_later_refund_grants_nothing(
     client, user, app_store, sale, clock
 ):
-    app_store.renew(sale)
+    app_store.renew_subscription(sale)
     renewal = app_store.build_notification("DID_RENEW", sale)
     clock.shift(timedelta(hours=1))
-    app_store.refund(sale)
+    app_store.refund_sale(sale)
 
     client.post(WEBHOOK_PATH, json=app_store.build_notification("REFUND", sale))
     client.post(WEBHOOK_PATH, json=renewal)
@@ -80,7 +82,7 @@ def test_failure_delivered_after_a_later_renewal_removes_nothing(
     clock.shift(PERIOD)
     failure = app_store.build_notification("DID_FAIL_TO_RENEW", sale)
     clock.shift(timedelta(days=1))
-    app_store.renew(sale)
+    app_store.renew_subscription(sale)
 
     client.post(WEBHOOK_PATH, json=app_store.build_notification("DID_RENEW", sale))
     client.post(WEBHOOK_PATH, json=failure)
@@ -89,7 +91,7 @@ def test_failure_delivered_after_a_later_renewal_removes_nothing(
 
 
 def test_repeated_notification_extends_nothing(client, user, app_store, sale):
-    app_store.renew(sale)
+    app_store.renew_subscription(sale)
     notification = app_store.build_notification("DID_RENEW", sale)
 
     client.post(WEBHOOK_PATH, json=notification)

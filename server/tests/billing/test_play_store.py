@@ -21,14 +21,14 @@ from tests.billing.stores import PERIOD
     ],
 )
 def test_subscription_state_decides_pro(client, user, play_store, state, expected_is_pro):
-    sale = play_store.sell(user, subscriptionState=f"SUBSCRIPTION_STATE_{state}")
+    sale = play_store.sell_plan(user, subscriptionState=f"SUBSCRIPTION_STATE_{state}")
 
     assert submit_purchase(client, user, sale).json["isPro"] is expected_is_pro
 
 
 @pytest.mark.parametrize("state", ["PENDING", "CANCELLED"])
 def test_unpaid_lifetime_is_neither_granted_nor_acknowledged(client, user, play_store, state):
-    sale = play_store.sell(user, "lifetime", purchaseStateContext={"purchaseState": state})
+    sale = play_store.sell_plan(user, "lifetime", purchaseStateContext={"purchaseState": state})
 
     submit_purchase(client, user, sale)
 
@@ -36,7 +36,7 @@ def test_unpaid_lifetime_is_neither_granted_nor_acknowledged(client, user, play_
 
 
 def test_subscription_token_does_not_pass_as_lifetime(client, user, play_store):
-    sale = play_store.sell(user, "monthly")
+    sale = play_store.sell_plan(user, "monthly")
 
     response = submit_purchase(client, user, sale, productId="app.morrow.pro.lifetime")
 
@@ -47,7 +47,7 @@ def test_subscription_token_does_not_pass_as_lifetime(client, user, play_store):
     ("plan", "resource"), [("monthly", "subscriptions"), ("lifetime", "products")]
 )
 def test_stored_purchase_is_acknowledged_once(client, user, play_store, plan, resource):
-    sale = play_store.sell(user, plan)
+    sale = play_store.sell_plan(user, plan)
 
     submit_purchase(client, user, sale)
     submit_purchase(client, user, sale)
@@ -59,12 +59,12 @@ def test_stored_purchase_is_acknowledged_once(client, user, play_store, plan, re
 def test_failed_acknowledgement_does_not_withhold_pro(client, user, play_store):
     play_store.is_acknowledgement_down = True
 
-    assert submit_purchase(client, user, play_store.sell(user)).json["isPro"]
+    assert submit_purchase(client, user, play_store.sell_plan(user)).json["isPro"]
 
 
 def test_failed_acknowledgement_is_retried(client, user, play_store, clock, task_queue):
     play_store.is_acknowledgement_down = True
-    submit_purchase(client, user, play_store.sell(user))
+    submit_purchase(client, user, play_store.sell_plan(user))
     play_store.is_acknowledgement_down = False
 
     clock.shift(SHORT_CHECK_INTERVAL)
@@ -74,7 +74,7 @@ def test_failed_acknowledgement_is_retried(client, user, play_store, clock, task
 
 
 def test_pending_payment_is_granted_without_the_app(client, user, play_store, clock, task_queue):
-    sale = play_store.sell(user, "lifetime", purchaseStateContext={"purchaseState": "PENDING"})
+    sale = play_store.sell_plan(user, "lifetime", purchaseStateContext={"purchaseState": "PENDING"})
     submit_purchase(client, user, sale)
     sale.record["purchaseStateContext"]["purchaseState"] = "PURCHASED"
 
@@ -85,7 +85,7 @@ def test_pending_payment_is_granted_without_the_app(client, user, play_store, cl
 
 
 def test_recovery_from_account_hold_returns_pro(client, user, play_store, clock, task_queue):
-    sale = play_store.sell(user, subscriptionState="SUBSCRIPTION_STATE_ON_HOLD")
+    sale = play_store.sell_plan(user, subscriptionState="SUBSCRIPTION_STATE_ON_HOLD")
     submit_purchase(client, user, sale)
     sale.record["subscriptionState"] = "SUBSCRIPTION_STATE_ACTIVE"
 
@@ -95,20 +95,20 @@ def test_recovery_from_account_hold_returns_pro(client, user, play_store, clock,
     assert is_pro(user)
 
 
-def test_plan_change_retires_the_linked_purchase(client, user, play_store, clock):
+def test_plan_change_revokes_the_linked_purchase(client, user, play_store, clock):
     clock.shift(PERIOD)
-    annual_sale = play_store.sell(user, "annual")
+    annual_sale = play_store.sell_plan(user, "annual")
     clock.shift(-PERIOD)
     submit_purchase(client, user, annual_sale)
 
-    monthly_sale = play_store.sell(user, linkedPurchaseToken=annual_sale.body["receipt"])
+    monthly_sale = play_store.sell_plan(user, linkedPurchaseToken=annual_sale.body["receipt"])
 
     assert submit_purchase(client, user, monthly_sale).json["plan"] == "monthly"
 
 
 @pytest.mark.parametrize("plan", ["monthly", "lifetime"])
 def test_voided_order_on_any_page_removes_pro(client, user, play_store, plan):
-    submit_purchase(client, user, play_store.sell(user, plan))
+    submit_purchase(client, user, play_store.sell_plan(user, plan))
     play_store.voided_order_ids = ["GPA.other", "GPA.0"]
 
     tasks.revoke_voided_purchases()
@@ -117,7 +117,7 @@ def test_voided_order_on_any_page_removes_pro(client, user, play_store, plan):
 
 
 def test_voided_order_cannot_be_restored(client, user, play_store):
-    sale = play_store.sell(user, "lifetime")
+    sale = play_store.sell_plan(user, "lifetime")
     submit_purchase(client, user, sale)
     play_store.voided_order_ids = ["GPA.0"]
     tasks.revoke_voided_purchases()
@@ -126,8 +126,8 @@ def test_voided_order_cannot_be_restored(client, user, play_store):
 
 
 def test_voided_earlier_order_keeps_the_current_period(client, user, play_store):
-    sale = play_store.sell(user)
-    play_store.renew(sale)
+    sale = play_store.sell_plan(user)
+    play_store.renew_subscription(sale)
     submit_purchase(client, user, sale)
     play_store.voided_order_ids = ["GPA.0"]
 
@@ -137,12 +137,12 @@ def test_voided_earlier_order_keeps_the_current_period(client, user, play_store)
 
 
 def test_renewal_after_a_voided_order_returns_pro(client, user, play_store, clock, task_queue):
-    sale = play_store.sell(user)
+    sale = play_store.sell_plan(user)
     submit_purchase(client, user, sale)
     play_store.voided_order_ids = ["GPA.0"]
     tasks.revoke_voided_purchases()
 
-    play_store.renew(sale)
+    play_store.renew_subscription(sale)
     clock.shift(ROUTINE_CHECK_INTERVAL)
     run_due_checks(task_queue)
 
