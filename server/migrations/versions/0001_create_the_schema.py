@@ -112,7 +112,9 @@ def upgrade() -> None:
         sa.Column("is_deleted", sa.Boolean(), nullable=False),
         sa.Column("is_late", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
-            "(type = 'sleep' AND value BETWEEN 0 AND 16) OR (type = 'exercise' AND value BETWEEN 0 AND 600) OR (type = 'water' AND value BETWEEN 0 AND 6000)",
+            "(type = 'sleep' AND value BETWEEN 0 AND 16)"
+            " OR (type = 'exercise' AND value BETWEEN 0 AND 600)"
+            " OR (type = 'water' AND value BETWEEN 0 AND 6000)",
             name=op.f("ck_habit_logs_value_range"),
         ),
         sa.ForeignKeyConstraint(
