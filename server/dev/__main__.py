@@ -58,7 +58,7 @@ def run_dev_server() -> None:
         seed_demo_accounts(get_now())
 
     print(f"Demo accounts: {', '.join(DEMO_PLANS)}")
-    print(f"Sign-in codes and controls: {settings.public_url}/dev", flush=True)
+    print(f"Sign-in codes and controls: http://localhost:{settings.port}/dev", flush=True)
     exited_name = run_processes(build_commands(settings))
     if exited_name is not None:
         sys.exit(f"The {exited_name} process exited, so the dev server stopped.")

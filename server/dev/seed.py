@@ -6,12 +6,12 @@ from uuid import uuid4
 from dev.billing import set_dev_plan
 from dev.demo_portrait import load_demo_photo
 from dev.demo_weeks import OPEN_WEEK, PAST_WEEKS, DemoWeek
+from dev.rendering import run_queued_jobs
 from morrow.billing.models import Plan
 from morrow.database import db
 from morrow.logs.schemas import HabitLogInput
 from morrow.logs.writing import write_log
 from morrow.photos.service import prepare_photo, replace_photo
-from morrow.rendering.runner import run_queued_jobs
 from morrow.users.consent import grant_consent
 from morrow.users.models import User
 from morrow.users.registration import create_user, find_user_by_email

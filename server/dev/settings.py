@@ -8,7 +8,7 @@ from morrow.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
-GENEROUS_RATE_LIMIT = "10000/minute"
+RELAXED_RATE_LIMIT = "10000/minute"
 
 
 class DevSettings(Settings):
@@ -17,7 +17,6 @@ class DevSettings(Settings):
     database_url: str = "postgresql:///morrow"
     redis_url: str = "redis://localhost:6379/0"
     media_url: str = str(DATA_DIRECTORY / "media")
-    public_url: str = ""
     secret_key: SecretStr = SecretStr("dev-secret-key-that-protects-nothing")
 
     operator_name: str = "Morrow development server"
@@ -27,11 +26,10 @@ class DevSettings(Settings):
     socket_channel: str = ""
     render_backoff_seconds: float = Field(default=1, gt=0)
 
-    request_rate_limit: str = GENEROUS_RATE_LIMIT
-    sign_in_email_rate_limit: str = GENEROUS_RATE_LIMIT
-    sign_in_address_rate_limit: str = GENEROUS_RATE_LIMIT
+    request_rate_limit: str = RELAXED_RATE_LIMIT
+    sign_in_email_rate_limit: str = RELAXED_RATE_LIMIT
+    sign_in_address_rate_limit: str = RELAXED_RATE_LIMIT
 
     def model_post_init(self, context: object) -> None:
-        """Derive the remaining defaults from `port`, which differs between running instances."""
-        self.public_url = self.public_url or f"http://localhost:{self.port}"
+        """Derive the default `socket_channel` from `port`, which differs between instances."""
         self.socket_channel = self.socket_channel or f"morrow-dev-{self.port}"

@@ -28,6 +28,6 @@ LOG_CONFIG: dict[str, Any] = {
 }
 
 
-def configure_logging(**signal_arguments: object) -> None:
+def configure_logging(**_signal_arguments: object) -> None:
     """Apply `LOG_CONFIG`. As a receiver of Celery's `setup_logging`, it replaces Celery's own."""
     dictConfig(LOG_CONFIG)

@@ -17,7 +17,6 @@ class Settings(EnvironmentSettings):
     database_url: str
     redis_url: str
     media_url: str
-    public_url: str
     secret_key: SecretStr = Field(min_length=32)
 
     operator_name: str

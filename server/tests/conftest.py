@@ -2,7 +2,7 @@
 
 import contextvars
 import os
-from pathlib import Path
+import socket
 from unittest.mock import create_autospec
 from uuid import uuid4
 
@@ -13,6 +13,7 @@ from redis import Redis
 from sqlalchemy import make_url
 
 from dev.databases import create_database_if_missing, drop_database
+from dev.loopback import LOOPBACK_ADDRESS, get_port
 from morrow.app import create_app
 from morrow.billing.verifier import PurchaseVerifier
 from morrow.database import Base, db
@@ -54,7 +55,6 @@ def settings(tmp_path_factory):
         database_url=database_url.render_as_string(hide_password=False),
         redis_url=REDIS_URL,
         media_url=str(tmp_path_factory.mktemp("media")),
-        public_url="http://localhost",
         secret_key="test-secret-key-of-at-least-32-characters",
         operator_name="Example Operator",
         operator_email="privacy@example.com",
@@ -82,7 +82,7 @@ def services():
 
 
 @pytest.fixture
-def media_directory(tmp_path) -> Path:
+def media_directory(tmp_path):
     return tmp_path / "media"
 
 
@@ -112,3 +112,22 @@ def app(migrated_app, services, media_directory, task_queue):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture(scope="session")
+def stack_environment(migrated_app, settings):
+    """The variables with which a production process shares the state of `app`."""
+    return {
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "SOCKET_CHANNEL": settings.socket_channel,
+    }
+
+
+@pytest.fixture
+def refusing_port():
+    """A loopback port that is bound but not listening, so that it refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind((LOOPBACK_ADDRESS, 0))
+        yield get_port(bound_socket)

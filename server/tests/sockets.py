@@ -13,6 +13,10 @@ EVENT = "42"
 CONNECT_ERROR = "44"
 
 
+def build_socket_url(origin):
+    return f"ws{origin.removeprefix('http')}{SOCKET_PATH}"
+
+
 def send_auth(connection, auth):
     """Complete the handshake, and return the server's answer."""
     connection.recv()

@@ -1,46 +1,39 @@
 """Sockets on gunicorn's gevent worker, with this process as the Celery worker or a second API."""
 
-import os
-import socket
-import subprocess
-import sys
 from contextlib import ExitStack
-from pathlib import Path
 
 import pytest
 from redis import Redis
 from websocket import create_connection
 
+from dev.production_stack import run_local_services
 from morrow.auth.tokens import authenticate_token
 from morrow.realtime import disconnect_auth_session, disconnect_user, emit_to_user
 from tests.factories import create_auth_headers, insert_user
 from tests.polling import TIMEOUT_SECONDS, wait_until
-from tests.sockets import CONNECT, CONNECT_ERROR, DISCONNECT, SOCKET_PATH, receive_event, send_auth
+from tests.sockets import (
+    CONNECT,
+    CONNECT_ERROR,
+    DISCONNECT,
+    build_socket_url,
+    receive_event,
+    send_auth,
+)
 
 
 @pytest.fixture(scope="module")
-def server_url(migrated_app, settings):
-    values = settings.model_dump() | {"secret_key": settings.secret_key.get_secret_value()}
-    environment = {name.upper(): str(value) for name, value in values.items() if value is not None}
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        options = f"--worker-class gevent --graceful-timeout 1 --bind fd://{listener.fileno()}"
-        with subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options.split(), "tests.socket_server:app"],
-            cwd=Path(__file__).parent.parent,
-            env=os.environ | environment,
-            pass_fds=[listener.fileno()],
-        ) as process:
-            yield f"ws://127.0.0.1:{listener.getsockname()[1]}{SOCKET_PATH}"
-            process.terminate()
+def socket_url(stack_environment):
+    with run_local_services(stack_environment) as stack:
+        yield build_socket_url(stack.start_api().origin)
 
 
 @pytest.fixture
-def open_socket(app, server_url):
+def open_socket(app, socket_url):
     """A function that connects with `auth` and returns the socket and the server's answer."""
     with ExitStack() as stack:
 
         def connect_socket(auth, **options):
-            connection = create_connection(server_url, timeout=TIMEOUT_SECONDS, **options)
+            connection = create_connection(socket_url, timeout=TIMEOUT_SECONDS, **options)
             stack.callback(connection.close)
             return connection, send_auth(connection, auth)
 

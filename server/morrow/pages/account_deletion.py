@@ -56,12 +56,6 @@ def show_limiter_error(error: RateLimitExceeded) -> Response:
     return show_error(convert_limiter_error(error))
 
 
-@blueprint.after_request
-def disable_caching(response: Response) -> Response:
-    response.cache_control.no_store = True
-    return response
-
-
 @blueprint.get("/delete-account")
 def show_email_form() -> str:
     return render_template("pages/delete_account/enter_email.html")

@@ -11,7 +11,7 @@ from morrow.photos.errors import CorruptPhotoError, PhotoTooLargeError, Unsuppor
 
 MAX_UPLOAD_MB = 5
 MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * 1024 * 1024
-MAX_UPLOAD_MEGAPIXELS = 50
+MAX_UPLOAD_MEGAPIXELS = 25
 MAX_PHOTO_SIDE_PX = 1024
 JPEG_QUALITY = 92
 # The face in a tall photo is usually above the centre.

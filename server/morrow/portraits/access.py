@@ -32,7 +32,7 @@ class ProRequiredError(ApiError):
 
 
 def list_visible_variants(horizon: int, *, is_pro: bool, is_free_reveal: bool) -> list[Variant]:
-    """Return the variants in rendering order: the Prediction comes first."""
+    """Return the variants in rendering order: the Prediction is first."""
     if is_pro:
         return list(Variant)
     if horizon != Horizon.ONE_YEAR:

@@ -12,7 +12,7 @@ from morrow.weeks.models import Week, WeekStatus
 
 
 def delete_portraits(user: User, week_id: UUID | None = None) -> None:
-    """Delete the portraits of one week or of all, and the jobs that would bring them back.
+    """Delete the portraits of one week or of all, and the jobs that would recreate them.
 
     A week whose reveal was rendering becomes failed, so it renders again only on Retry.
     """

@@ -19,6 +19,7 @@ from pydantic import (
     ValidationError,
 )
 
+from morrow.log_redaction import PLACEHOLDER
 from morrow.rendering.image_model import PermanentModelError, RetryableModelError, WeekSummary
 from morrow.rendering.prompt import build_prompt
 from morrow.settings import EnvironmentSettings
@@ -163,5 +164,5 @@ class HttpImageModel:
             return "no error detail"
         detail = f"{failure.message} ({failure.code})" if failure.code else failure.message
         if self._api_key:
-            detail = detail.replace(self._api_key, "[redacted]")
-        return OPAQUE_TOKEN_PATTERN.sub("[redacted]", detail)[:MAX_ERROR_DETAIL_LENGTH]
+            detail = detail.replace(self._api_key, PLACEHOLDER)
+        return OPAQUE_TOKEN_PATTERN.sub(PLACEHOLDER, detail)[:MAX_ERROR_DETAIL_LENGTH]

@@ -66,7 +66,7 @@ def create_job(
 
 
 def retry_job(job: RenderJob, now: datetime) -> None:
-    """Give a failed job every attempt again. It keeps its staged portraits."""
+    """Reset the `attempt_count` of a failed job and queue it. It keeps its staged portraits."""
     job.attempt_count = 0
     queue_attempt(job, now)
 

@@ -1,4 +1,4 @@
-"""What a job renders. Consent, photo and entitlement may change, so every step asks again."""
+"""What a job renders. Consent, photo and entitlement may change, so each step recomputes it."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -35,8 +35,8 @@ class RenderPlan:
         )
 
 
-def has_free_reveal_left(user: User, week: Week) -> bool:
-    """Earlier weeks that are still rendering have the first claim on the remaining ones."""
+def has_remaining_free_reveal(user: User, week: Week) -> bool:
+    """Each earlier week that is still rendering reserves one of the remaining free reveals."""
     remaining_count = FREE_REVEAL_COUNT - user.entitlement.free_reveals_used
     if remaining_count == 0:
         return False
@@ -74,7 +74,7 @@ def build_plan(user: User, job: RenderJob, now: datetime) -> RenderPlan | None:
     if week.status is WeekStatus.READY:
         is_free_reveal = week.is_free_reveal
     else:
-        is_free_reveal = not is_pro and has_free_reveal_left(user, week)
+        is_free_reveal = not is_pro and has_remaining_free_reveal(user, week)
 
     figures = job.revised_figures or week.get_frozen_figures()
     return RenderPlan(

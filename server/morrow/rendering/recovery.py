@@ -1,4 +1,4 @@
-"""Finds the jobs that a killed worker or an emptied broker left behind."""
+"""Recovery of jobs whose worker was killed or whose broker message was lost."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -15,7 +15,7 @@ from morrow.rendering.models import JobStatus, RenderJob
 from morrow.task_queue import RENDER_QUEUE_NAME
 from morrow.weeks.models import Week
 
-# A younger job's message may still be on its way to the broker or to a worker's thread.
+# A younger job's message may still be in transit to the broker or to a worker's thread.
 DELIVERY_GRACE_PERIOD = timedelta(seconds=30)
 MAX_REPUBLISHED_JOB_COUNT = 1000
 

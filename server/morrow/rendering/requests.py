@@ -37,7 +37,7 @@ def schedule_requested_render(user: User, week: Week, horizon: Horizon, now: dat
         raise ApiError(HTTPStatus.CONFLICT, "week_skipped", "A skipped week is never rendered.")
 
     if week.status is not WeekStatus.READY:
-        # The later horizons follow the reveal by themselves.
+        # The later horizons are queued when the reveal finishes.
         ensure_job(week, Horizon.ONE_YEAR, now)
     elif is_render_needed(week, horizon, is_pro=is_pro):
         ensure_job(week, horizon, now)

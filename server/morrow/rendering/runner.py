@@ -5,17 +5,13 @@ from collections.abc import Callable
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
 from morrow.context import get_services
 from morrow.database import db
 from morrow.media.transactions import begin_file_transaction
 from morrow.portraits.files import encode_portrait
 from morrow.rendering.attempts import Attempt, claim_attempt, fail_attempt
 from morrow.rendering.image_model import PermanentModelError, RetryableModelError
-from morrow.rendering.models import JobStatus, RenderJob
 from morrow.rendering.steps import advance_job, stage_portrait
-from morrow.weeks.models import Week
 
 logger = logging.getLogger(__name__)
 
@@ -47,25 +43,7 @@ def run_attempt(attempt_id: UUID, get_time: Clock) -> None:
     except Exception as error:
         logger.exception("Render failed for attempt_id=%s", attempt_id)
         db.session.rollback()
-        fail_attempt(
-            attempt,
-            get_time(),
-            is_retryable=not isinstance(error, PermanentModelError),
-            retry_after=error.retry_after
-            if isinstance(error, RetryableModelError)
-            else timedelta(),
-        )
+        is_retryable = not isinstance(error, PermanentModelError)
+        retry_after = error.retry_after if isinstance(error, RetryableModelError) else timedelta()
+        fail_attempt(attempt, get_time(), is_retryable=is_retryable, retry_after=retry_after)
         db.session.commit()
-
-
-def run_queued_jobs(user_id: UUID, now: datetime) -> None:
-    """Run a user's jobs in this process, without backoff, until none is queued."""
-    query = (
-        select(RenderJob.attempt_id)
-        .join(RenderJob.week)
-        .where(Week.user_id == user_id, RenderJob.status == JobStatus.QUEUED)
-        .order_by(RenderJob.horizon, Week.start_date)
-        .limit(1)
-    )
-    while attempt_id := db.session.scalar(query):
-        run_attempt(attempt_id, lambda: now)

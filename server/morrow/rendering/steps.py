@@ -80,7 +80,7 @@ def advance_job(attempt: Attempt, now: datetime) -> ModelCall | None:
 
 
 def stage_portrait(attempt: Attempt, portrait: Portrait, jpegs: dict[ImageSize, bytes]) -> None:
-    """Store a call's result, unless its job, consent or photo went away during the call."""
+    """Store a call's result, unless the job, consent or photo was removed during the call."""
     locked = lock_attempt(attempt)
     if locked is None:
         return

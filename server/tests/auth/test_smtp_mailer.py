@@ -6,15 +6,10 @@ import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
+from dev.loopback import LOOPBACK_ADDRESS, get_port, open_listener
 from morrow.auth.mailer import MailDeliveryError
 from morrow.auth.smtp_mailer import SmtpMailer, SmtpSettings
-from tests.listeners import (
-    LOOPBACK_ADDRESS,
-    create_tls_context,
-    create_trusted_authority,
-    get_port,
-    open_listener,
-)
+from tests.tls import create_tls_context, create_trusted_authority
 
 EMAIL = "ada@example.com"
 CODE = "012345"

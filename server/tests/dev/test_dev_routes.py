@@ -101,7 +101,7 @@ def test_model_recovers_after_the_requested_failures(client, user):
     assert call_model(user).size == (1024, 1024)
 
 
-def test_model_failures_spare_other_users(client, user):
+def test_model_failures_do_not_affect_other_users(client, user):
     client.put("/dev/image-model", json={"email": EMAIL, "failureCount": 1})
 
     assert call_model(insert_user()).size == (1024, 1024)

@@ -1,4 +1,3 @@
-import socket
 import subprocess
 import sys
 
@@ -15,13 +14,6 @@ from dev.processes import run_processes
 print(run_processes({name: [sys.executable, "-c", script] for name, script in
                      zip(["first", "second"], sys.argv[1:])}))
 """
-
-
-@pytest.fixture
-def refusing_port():
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
 
 
 def run_supervisor(*child_scripts):

@@ -16,15 +16,8 @@ def task_queue():
 
 
 @pytest.fixture(scope="session")
-def stack_environment(migrated_app, settings):
-    return {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "SOCKET_CHANNEL": settings.socket_channel,
-        "RENDER_BACKOFF_SECONDS": "0.01",
-        "PGAPPNAME": APPLICATION_NAME,
-    }
+def stack_environment(stack_environment):
+    return stack_environment | {"RENDER_BACKOFF_SECONDS": "0.01", "PGAPPNAME": APPLICATION_NAME}
 
 
 @pytest.fixture

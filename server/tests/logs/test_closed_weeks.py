@@ -33,13 +33,13 @@ BLOCKED_BY_THIS_SESSION_QUERY = text(
 
 @pytest.fixture
 def close_week(user, clock):
-    def close():
+    def close_open_week():
         clock.move_to(AFTER_CLOSE)
         [week] = close_due_weeks(user.id, AFTER_CLOSE)
         db.session.commit()
         return week
 
-    return close
+    return close_open_week
 
 
 def test_write_made_before_close_is_stored_as_late(device, close_week):

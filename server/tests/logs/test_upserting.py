@@ -1,4 +1,4 @@
-"""`upsert_log` is a shortcut, so it must never disagree with `write_log`."""
+"""`upsert_log` is a fast path, so it must never disagree with `write_log`."""
 
 from datetime import date, timedelta
 from uuid import UUID
@@ -26,7 +26,7 @@ LOGS = st.builds(
 )
 
 
-def write_with_shortcut(user, log, now, *, is_deleted):
+def write_with_fast_path(user, log, now, *, is_deleted):
     winner = upsert_log(user.id, log, now, is_deleted=is_deleted)
     return winner or write_log(user, log, now, is_deleted=is_deleted)
 
@@ -46,7 +46,7 @@ def list_stored_logs_after(write_function, user, writes):
     deadline=None, derandomize=True, suppress_health_check=[HealthCheck.function_scoped_fixture]
 )
 @given(writes=st.lists(st.tuples(LOGS, st.booleans()), min_size=2, max_size=8))
-def test_shortcut_stores_the_same_rows_as_the_general_path(user, writes):
+def test_fast_path_stores_the_same_rows_as_the_general_path(user, writes):
     expected_logs = list_stored_logs_after(write_log, user, writes)
 
-    assert list_stored_logs_after(write_with_shortcut, user, writes) == expected_logs
+    assert list_stored_logs_after(write_with_fast_path, user, writes) == expected_logs

@@ -85,7 +85,7 @@ def test_code_form_does_not_show_whether_an_account_exists(client):
     assert request_code(client).text == page_without_account
 
 
-def test_proven_owner_learns_that_no_account_exists(client, services):
+def test_valid_code_without_an_account_reports_nothing_to_delete(client, services):
     request_code(client)
 
     response = confirm_deletion(client, services.mailer.codes_by_email[EMAIL])
@@ -114,3 +114,7 @@ def test_form_shares_the_address_limit_of_sign_in(client, settings, monkeypatch)
     response = request_code(client)
 
     assert (response.status_code, response.mimetype) == (429, "text/html")
+
+
+def test_form_with_an_email_address_is_not_cached(client):
+    assert request_code(client).cache_control.no_store

@@ -94,7 +94,7 @@ def test_greyscale_becomes_rgb():
 
 
 @pytest.mark.parametrize(
-    ("size", "expected_size"), [((8000, 6000), (1024, 1024)), ((300, 400), (300, 300))]
+    ("size", "expected_size"), [((6000, 4000), (1024, 1024)), ((300, 400), (300, 300))]
 )
 def test_photo_is_square_bounded_and_never_enlarged(size, expected_size):
     assert normalize_photo(build_jpeg(size)).size == expected_size
@@ -110,7 +110,7 @@ def test_square_crop_does_not_distort():
     assert right - left == bottom - top
 
 
-@pytest.mark.parametrize("side_px", [7100, 60_000])
+@pytest.mark.parametrize("side_px", [5001, 60_000])
 def test_pixel_limit_is_checked_from_the_header(side_px):
     jpeg = bytearray(build_jpeg())
     struct.pack_into(">HH", jpeg, jpeg.index(b"\xff\xc0") + 5, side_px, side_px)
@@ -118,7 +118,7 @@ def test_pixel_limit_is_checked_from_the_header(side_px):
     with pytest.raises(PhotoTooLargeError) as error:
         normalize_photo(bytes(jpeg))
 
-    assert "50 megapixels" in error.value.message
+    assert "25 megapixels" in error.value.message
 
 
 @pytest.mark.parametrize("format_name", ["PNG", "WebP", "GIF", "TIFF", "AVIF"])

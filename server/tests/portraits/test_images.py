@@ -69,7 +69,7 @@ def test_image_is_not_stored_in_http_caches(user, api):
     assert response.cache_control.no_store
 
 
-def test_image_whose_file_is_gone_is_not_found(user, api, media_directory):
+def test_image_whose_file_is_missing_is_not_found(user, api, media_directory):
     week = reveal_open_week(user)
     for path in list_portrait_files(media_directory):
         path.unlink()

@@ -8,6 +8,8 @@ from h2.config import H2Configuration
 from h2.connection import H2Connection
 from h2.events import RequestReceived, StreamEnded
 
+from dev.credentials import APPLE_KEY, write_apple_key
+from dev.loopback import LOOPBACK_ADDRESS, get_port, open_listener
 from morrow.push.apns_sender import ApnsSender, ApnsSettings
 from morrow.push.models import Device
 from morrow.push.sender import (
@@ -16,14 +18,7 @@ from morrow.push.sender import (
     RetryablePushError,
     UnregisteredTokenError,
 )
-from tests.credentials import APPLE_KEY, write_apple_key
-from tests.listeners import (
-    LOOPBACK_ADDRESS,
-    create_tls_context,
-    create_trusted_authority,
-    get_port,
-    open_listener,
-)
+from tests.tls import create_tls_context, create_trusted_authority
 
 DEVICE = Device(token="abc123", is_sandbox=False)
 DEVICE_PATH = "/3/device/abc123"

@@ -7,6 +7,7 @@ import jwt
 import pytest
 from werkzeug import Response
 
+from dev.credentials import GOOGLE_CLIENT_EMAIL, GOOGLE_KEY, write_service_account
 from morrow.clock import get_now
 from morrow.push.fcm_sender import FcmSender, FcmSettings
 from morrow.push.models import Device
@@ -16,7 +17,6 @@ from morrow.push.sender import (
     RetryablePushError,
     UnregisteredTokenError,
 )
-from tests.credentials import GOOGLE_CLIENT_EMAIL, GOOGLE_KEY, write_service_account
 
 DEVICE = Device(token="abc:123", is_sandbox=False)
 MESSAGE = PushMessage(week_id=uuid4(), title="Title", body="Body")

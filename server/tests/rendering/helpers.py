@@ -6,6 +6,7 @@ from threading import Barrier
 
 from sqlalchemy import select
 
+from dev.rendering import run_queued_jobs
 from morrow.auth.models import AuthSession
 from morrow.billing.models import Plan
 from morrow.clock import get_now
@@ -14,7 +15,6 @@ from morrow.portraits.models import Portrait
 from morrow.push.models import Device, DevicePlatform
 from morrow.rendering.image_model import RetryableModelError
 from morrow.rendering.models import MAX_ATTEMPT_COUNT, RenderJob
-from morrow.rendering.runner import run_queued_jobs
 from morrow.rendering.scheduling import schedule_upgrade_renders
 from tests.factories import create_auth_headers
 from tests.weeks.helpers import close_open_week

@@ -1,5 +1,4 @@
 import base64
-import socket
 from threading import Event
 
 import pytest
@@ -236,13 +235,9 @@ def test_error_message_omits_an_echoed_key_or_image(server, echoed_text):
     assert str(error.value) == "HTTP 400: Invalid: [redacted]"
 
 
-def test_refused_connection_is_retryable(server):
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        url = f"http://127.0.0.1:{bound_socket.getsockname()[1]}"
-
-        with pytest.raises(RetryableModelError, match="ConnectError"):
-            render_portrait(server, image_model_url=url)
+def test_refused_connection_is_retryable(server, refusing_port):
+    with pytest.raises(RetryableModelError, match="ConnectError"):
+        render_portrait(server, image_model_url=f"http://127.0.0.1:{refusing_port}")
 
 
 def test_deadline_ends_a_response_that_keeps_sending_bytes(server):

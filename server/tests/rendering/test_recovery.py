@@ -59,7 +59,7 @@ def test_job_that_kills_every_worker_ends_failed(week, model, task_queue, time_m
     assert [job.status for job in list_jobs()] == ["failed"]
 
 
-def test_job_within_its_lease_is_left_alone(week, model, task_queue, time_machine):
+def test_job_within_its_lease_is_not_requeued(week, model, task_queue, time_machine):
     run_until_killed(model, task_queue)
     time_machine.shift(timedelta(minutes=9))
 
@@ -69,11 +69,11 @@ def test_job_within_its_lease_is_left_alone(week, model, task_queue, time_machin
 
 
 def test_worker_past_its_lease_stores_nothing(week, model, task_queue, time_machine):
-    def outlast_lease():
+    def exceed_lease():
         time_machine.shift(PAST_LEASE)
         requeue_lost_jobs()
 
-    model.side_effects = [outlast_lease]
+    model.side_effects = [exceed_lease]
 
     task_queue.run_next_task()
 
@@ -110,7 +110,7 @@ def test_message_of_another_task_does_not_hide_a_lost_job(app, week, task_queue,
     assert week.status is WeekStatus.READY
 
 
-def test_backoff_is_not_cut_short(week, model, task_queue, time_machine):
+def test_backoff_is_not_shortened_by_recovery(week, model, task_queue, time_machine):
     model.side_effects = build_model_errors(1)
     task_queue.run_next_task()
     task_queue.messages.clear()

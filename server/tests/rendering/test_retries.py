@@ -17,6 +17,7 @@ from tests.rendering.helpers import (
     list_portrait_files,
     list_portraits,
     list_render_messages,
+    register_device,
     reveal_open_week,
     run_twice_concurrently,
 )
@@ -88,7 +89,7 @@ def test_duplicate_of_failed_attempt_does_not_bypass_backoff(user, model, task_q
     assert len(model.summaries) == 1
 
 
-def test_failed_is_emitted_once_retries_run_out(user, model, events):
+def test_failed_is_emitted_once_retries_are_exhausted(user, model, events):
     model.side_effects = build_model_errors()
 
     week = reveal_open_week(user)
@@ -127,17 +128,38 @@ def test_retry_has_four_new_attempts(user, api, model, task_queue):
     assert week.status is WeekStatus.READY
 
 
-def test_concurrent_retries_queue_one_attempt(app, user, api, model, task_queue):
-    model.side_effects = build_model_errors()
-    path = f"/weeks/{reveal_open_week(user).id}/renders"
-    task_queue.messages.clear()
+@pytest.fixture
+def retry_twice_concurrently(app, user, api, model, task_queue):
+    """A function that delays the user's week, then sends two Retry requests at once."""
 
-    def request_retry():
-        with app.app_context():
-            return api.client.post(path, json={"horizon": 1}).status_code
+    def send_retries():
+        model.side_effects = build_model_errors()
+        path = f"/weeks/{reveal_open_week(user).id}/renders"
+        task_queue.messages.clear()
 
-    assert run_twice_concurrently(request_retry) == [204, 204]
+        def request_retry():
+            with app.app_context():
+                return api.client.post(path, json={"horizon": 1}).status_code
+
+        assert run_twice_concurrently(request_retry) == [204, 204]
+
+    return send_retries
+
+
+def test_concurrent_retries_queue_one_attempt(retry_twice_concurrently, task_queue):
+    retry_twice_concurrently()
+
     assert len(list_render_messages(task_queue)) == 1
+
+
+def test_concurrent_retries_reveal_once(retry_twice_concurrently, user, services, task_queue):
+    register_device(user)
+    retry_twice_concurrently()
+
+    task_queue.run_all_tasks()
+
+    assert len(list_portraits()) == 3
+    assert len(services.push_sender.messages) == user.entitlement.free_reveals_used == 1
 
 
 def test_failed_later_horizon_leaves_the_others_ready(pro_user, pro_api, model):
@@ -187,6 +209,7 @@ def test_dropped_connection_is_a_failed_attempt_at_most(user, model, task_queue)
                 text(
                     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
                     " WHERE datname = current_database() AND pid != pg_backend_pid()"
+                    " AND usename = current_user"
                 )
             )
 

@@ -58,14 +58,14 @@ def test_drift_needs_a_change_of_more_than_a_tenth(previous_score, score, expect
     assert classify_drift(score, previous_score) is expected
 
 
-def test_top_habit_toward_best_ignores_a_larger_fall():
+def test_top_habit_toward_best_ignores_a_larger_decrease():
     previous = create_figures(sleep=[4], exercise=[105], water=[3000])
     current = create_figures(sleep=[8], exercise=[231], water=[1600])
 
     assert select_top_habit(current, previous, Drift.TOWARD_BEST) is HabitType.EXERCISE
 
 
-def test_top_habit_toward_worst_ignores_a_larger_rise():
+def test_top_habit_toward_worst_ignores_a_larger_increase():
     previous = create_figures(sleep=[8], exercise=[231], water=[1600])
     current = create_figures(sleep=[4], exercise=[105], water=[3000])
 
