@@ -1,7 +1,7 @@
 import { PixelRatio, Platform } from 'react-native';
 
 /** The blur's standard deviation at completeness 0, as a fraction of the displayed width. */
-const MAX_SIGMA_FRACTION = 0.035;
+const MAX_SIGMA_FRACTION = 0.025;
 /** On iOS, expo-image halves the radius and applies it to the source's pixels. */
 const IOS_RADIUS_PER_SIGMA = 2;
 /** On Android, it applies a stack blur to the decoded bitmap, shrunk four times. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getArchHeight } from '@/components/ui/arch';
 import { FaceImage } from '@/components/ui/FaceImage';
 import { PortraitFrame } from '@/components/ui/PortraitFrame';
 import { Text } from '@/components/ui/Text';
@@ -62,7 +63,7 @@ export function PortraitProgress({ photo, loggedCount }: PortraitProgressProps):
       <PortraitFrame width={archWidth} isHighlighted>
         <FaceImage
           image={getPhotoImage(photo)}
-          width={archWidth}
+          width={getArchHeight({ width: archWidth })}
           completeness={completeness}
           label={translate('home.photoLabel')}
         />

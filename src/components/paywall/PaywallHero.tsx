@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { getArchHeight } from '@/components/ui/arch';
 import { FaceImage } from '@/components/ui/FaceImage';
 import { PortraitFrame } from '@/components/ui/PortraitFrame';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,11 @@ export function PaywallHero(): ReactElement {
         const width = Math.round(fullWidth * scale);
         return (
           <PortraitFrame key={fullWidth} width={width} height={width * ARCH_ASPECT_RATIO}>
-            <FaceImage image={image} width={width} completeness={years ? 0 : 1} />
+            <FaceImage
+              image={image}
+              width={getArchHeight({ width })}
+              completeness={years ? 0 : 1}
+            />
             {years && (
               <View style={styles.overlay}>
                 <Text variant="subheading" maxFontSizeMultiplier={1}>

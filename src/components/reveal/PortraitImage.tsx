@@ -17,7 +17,6 @@ export function PortraitImage({ portrait, size, onDisplay }: PortraitImageProps)
   return (
     <FaceImage
       image={getFullImage(portrait)}
-      // The square image covers the arch, so it is as wide as the arch is high.
       width={size.height}
       completeness={portrait.completeness}
       onDisplay={onDisplay}

@@ -12,7 +12,7 @@ import { Silhouette } from './Silhouette';
 
 interface FaceImageProps {
   image: RemoteImage | null;
-  /** The width that it is shown at, which the blur is proportional to. */
+  /** The displayed width, which sets the blur. The square image covers an arch at its height. */
   width: number;
   /** 1 is sharp. */
   completeness?: number;

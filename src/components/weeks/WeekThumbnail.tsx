@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { getArchHeight } from '@/components/ui/arch';
 import { FaceImage } from '@/components/ui/FaceImage';
 import { Icon } from '@/components/ui/Icon';
 import { PortraitFrame } from '@/components/ui/PortraitFrame';
@@ -38,7 +39,7 @@ export function WeekThumbnail({ week, isConcealed = false }: WeekThumbnailProps)
       {week.predictionId ? (
         <FaceImage
           image={getThumbnailImage(week.predictionId)}
-          width={THUMBNAIL_WIDTH}
+          width={getArchHeight({ width: THUMBNAIL_WIDTH })}
           completeness={isConcealed ? 0 : week.completeness}
         />
       ) : (

@@ -13,9 +13,9 @@ export const common = {
   openSettings: 'Open Settings',
   loadFailedTitle: 'That didn’t load',
   networkError: 'We can’t reach Morrow. Check your connection and try again.',
-  unexpectedError: 'Something went wrong on our side. Please try again.',
+  unexpectedError: 'Something went wrong on our side. Please\u00a0try\u00a0again.',
   disclaimer:
-    'AI-generated. A compass, not a forecast: not a photograph, and not medical, dermatological or clinical advice.',
+    'AI-generated. A compass, not a forecast: not a photograph, and not medical, dermatological or clinical\u00a0advice.',
 };
 
 export const tabs = {

@@ -5,7 +5,7 @@ export const logEntry = {
   loggedDay: '%{day}. Logged: %{habits}',
   emptyDay: '%{day}. Nothing logged',
   selectedDay: '%{label}. Selected',
-  sundayEvening: 'This week is closed. New logs count toward Monday.',
+  sundayEvening: 'This week is closed. New logs count toward\u00a0Monday.',
   nextWeek: 'Monday has begun where you are, so this counts toward next week.',
   lastNight: 'Last night',
   nightBefore: 'The night before',

@@ -9,7 +9,7 @@ export const paywall = {
     deepDives: 'Deep dives and revised futures',
   },
   portraitsOff:
-    'Your portraits are off. They need your consent and a photo, with Pro too. You can add both in Settings.',
+    'Your portraits are off. They need your consent and a photo, with Pro too. You can add both\u00a0in\u00a0Settings.',
   choosePlan: 'Choose a plan',
   loadingPlans: 'Loading plans',
   plans: {
@@ -39,7 +39,7 @@ export const paywall = {
   unavailableMessage:
     'We couldn’t load the plans. Check your connection and that you’re signed in to your store account.',
   problems: {
-    cancelled: 'Purchase cancelled. You weren’t charged.',
+    cancelled: 'Purchase cancelled. You weren’t\u00a0charged.',
     failed: 'The purchase didn’t go through, and nothing changed. Please try again.',
     pending: 'Your purchase is waiting for approval. Pro unlocks as soon as it goes through.',
     unverified:

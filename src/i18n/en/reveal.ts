@@ -8,7 +8,8 @@ export const reveal = {
   lockedLabel: '%{name}, unlock with Pro',
   portraitLabel: '%{variant} portrait',
   absentLabel: '%{variant} portrait, not created yet',
-  offline: 'You’re offline. Showing saved portraits.',
+  firstWeek: 'Starting point',
+  offline: 'You’re offline. Showing saved\u00a0portraits.',
   summary: '%{percent}% logged',
   summaryWithTier: '%{percent}% logged · %{tier}',
   sliderLabel: 'Week',
@@ -28,7 +29,7 @@ export const reveal = {
     action: 'Log today',
   },
   rendering: {
-    title: 'Your portrait is on its way',
+    title: 'Your portrait is on\u00a0its\u00a0way',
     message: 'This can take a few minutes. You don’t need to wait here.',
     notice: 'New portraits are on their way. These stay until they’re ready.',
   },
