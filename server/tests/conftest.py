@@ -13,7 +13,7 @@ from redis import Redis
 from sqlalchemy import make_url
 
 from dev.databases import create_database_if_missing, drop_database
-from dev.loopback import LOOPBACK_ADDRESS, get_port
+from dev.harness.loopback import LOOPBACK_ADDRESS, get_port
 from morrow.app import create_app
 from morrow.billing.verifier import PurchaseVerifier
 from morrow.database import Base, db

@@ -5,7 +5,7 @@ from flask import Flask
 from flask_migrate import downgrade, upgrade
 from sqlalchemy import text
 
-from dev.production_stack import create_throwaway_database
+from dev.harness.production_stack import create_throwaway_database
 from morrow.app import configure_database
 from morrow.database import Base, db
 

@@ -12,8 +12,8 @@ import pytest
 from celery import Celery
 from gunicorn.arbiter import Arbiter
 
-from dev.loopback import build_origin, get_port, open_listener
-from dev.production_environment import build_service_environment
+from dev.harness.loopback import build_origin, get_port, open_listener
+from dev.harness.production_environment import build_service_environment
 from dev.settings import SERVER_DIRECTORY
 from tests.polling import TIMEOUT_SECONDS
 

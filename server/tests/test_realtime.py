@@ -6,7 +6,7 @@ import pytest
 from redis import Redis
 from websocket import create_connection
 
-from dev.production_stack import run_local_services
+from dev.harness.production_stack import run_local_services
 from morrow.auth.tokens import authenticate_token
 from morrow.realtime import disconnect_auth_session, disconnect_user, emit_to_user
 from tests.factories import create_auth_headers, insert_user

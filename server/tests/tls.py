@@ -4,7 +4,7 @@ import ssl
 
 import trustme
 
-from dev.loopback import LOOPBACK_ADDRESS
+from dev.harness.loopback import LOOPBACK_ADDRESS
 
 
 def create_tls_context(authority, host=LOOPBACK_ADDRESS):

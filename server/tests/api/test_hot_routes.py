@@ -5,7 +5,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
-from dev.statements import record_statements
+from dev.harness.statements import record_statements
 from morrow.database import db
 from morrow.logs.models import HabitLog
 from morrow.portraits.models import Portrait

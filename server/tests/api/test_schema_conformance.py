@@ -17,8 +17,8 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from dev.platform_server import run_platform_server
-from dev.production_environment import build_service_environment
+from dev.harness.platform_server import run_platform_server
+from dev.harness.production_environment import build_service_environment
 from morrow.billing.app_store import AppStoreSettings
 from morrow.billing.models import Plan
 from morrow.billing.play_store import PlayStoreSettings

@@ -6,7 +6,7 @@ import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
-from dev.loopback import LOOPBACK_ADDRESS, get_port, open_listener
+from dev.harness.loopback import LOOPBACK_ADDRESS, get_port, open_listener
 from morrow.auth.mailer import MailDeliveryError
 from morrow.auth.smtp_mailer import SmtpMailer, SmtpSettings
 from tests.tls import create_tls_context, create_trusted_authority

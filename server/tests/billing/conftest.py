@@ -4,7 +4,7 @@ from dataclasses import replace
 
 import pytest
 
-from dev.credentials import write_apple_key, write_root_certificate, write_service_account
+from dev.harness.credentials import write_apple_key, write_root_certificate, write_service_account
 from morrow.billing.app_store import AppStoreSettings
 from morrow.billing.play_store import PlayStoreSettings
 from morrow.billing.store_verifier import StorePurchaseVerifier

@@ -3,7 +3,7 @@ from datetime import timedelta
 import jwt
 import pytest
 
-from dev.credentials import APPLE_KEY
+from dev.harness.credentials import APPLE_KEY
 from morrow.billing.app_store_payloads import SignedPayload
 from morrow.billing.app_store_signatures import verify_signed_payload
 from morrow.billing.verifier import InvalidReceiptError

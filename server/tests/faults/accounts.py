@@ -5,7 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from dev.production_stack import ProductionStack
+from dev.harness.production_stack import ProductionStack
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.logs.habits import HabitType

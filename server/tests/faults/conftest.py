@@ -5,7 +5,7 @@ import sys
 import pytest
 from redis import Redis
 
-from dev.production_stack import run_local_services
+from dev.harness.production_stack import run_local_services
 from tests.faults.accounts import insert_due_account
 from tests.faults.backing_services import APPLICATION_NAME
 

@@ -12,8 +12,8 @@ import psycopg
 import pytest
 from websocket import create_connection
 
-from dev.loopback import build_origin, get_port, open_listener
-from dev.production_stack import create_throwaway_database, run_local_services
+from dev.harness.loopback import build_origin, get_port, open_listener
+from dev.harness.production_stack import create_throwaway_database, run_local_services
 from dev.settings import SERVER_DIRECTORY
 from tests.faults.backing_services import write_overdue_schedule
 from tests.photos.images import encode_image, load_portrait

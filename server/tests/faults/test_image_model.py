@@ -1,6 +1,6 @@
 import pytest
 
-from dev.model_server import ModelBehavior
+from dev.harness.model_server import ModelBehavior
 from tests.faults.accounts import DELAYED, REVEALED_ONCE
 from tests.faults.backing_services import start_close
 

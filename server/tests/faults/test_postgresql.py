@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import httpx
 
-from dev.model_server import ModelBehavior
+from dev.harness.model_server import ModelBehavior
 from morrow.clock import get_now
 from morrow.logs.models import HabitLog
 from morrow.weeks.tasks import close_all_due_weeks

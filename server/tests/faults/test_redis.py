@@ -1,6 +1,6 @@
 from sqlalchemy import update
 
-from dev.model_server import ModelBehavior
+from dev.harness.model_server import ModelBehavior
 from morrow.rendering.models import RenderJob
 from morrow.rendering.recovery import DELIVERY_GRACE_PERIOD, count_broker_messages
 from tests.faults.accounts import REVEALED_ONCE, insert_due_account

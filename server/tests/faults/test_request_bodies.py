@@ -8,7 +8,7 @@ from http.client import HTTPConnection
 import httpx
 import pytest
 
-from dev.production_stack import run_local_services
+from dev.harness.production_stack import run_local_services
 from morrow.app import MAX_BODY_BYTES
 from morrow.photos.normalization import MAX_UPLOAD_BYTES
 from morrow.photos.routes import MULTIPART_OVERHEAD_BYTES

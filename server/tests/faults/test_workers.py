@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import update
 
-from dev.model_server import ModelBehavior
+from dev.harness.model_server import ModelBehavior
 from morrow.clock import get_now
 from morrow.rendering.models import RenderJob
 from tests.faults.accounts import REVEALED_ONCE, Outcome, insert_due_account

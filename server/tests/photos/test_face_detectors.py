@@ -8,7 +8,7 @@ from pydantic import ValidationError
 
 from dev.demo_portrait import load_demo_photo
 from dev.haar_face_detector import HaarFaceDetector
-from dev.production_environment import YUNET_MODEL_PATH
+from dev.harness.production_environment import YUNET_MODEL_PATH
 from morrow.photos.yunet_face_detector import FaceModelSettings, YuNetFaceDetector
 from tests.photos.images import load_portrait
 

@@ -8,8 +8,8 @@ from h2.config import H2Configuration
 from h2.connection import H2Connection
 from h2.events import RequestReceived, StreamEnded
 
-from dev.credentials import APPLE_KEY, write_apple_key
-from dev.loopback import LOOPBACK_ADDRESS, get_port, open_listener
+from dev.harness.credentials import APPLE_KEY, write_apple_key
+from dev.harness.loopback import LOOPBACK_ADDRESS, get_port, open_listener
 from morrow.push.apns_sender import ApnsSender, ApnsSettings
 from morrow.push.models import Device
 from morrow.push.sender import (

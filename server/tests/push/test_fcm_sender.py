@@ -7,7 +7,7 @@ import jwt
 import pytest
 from werkzeug import Response
 
-from dev.credentials import GOOGLE_CLIENT_EMAIL, GOOGLE_KEY, write_service_account
+from dev.harness.credentials import GOOGLE_CLIENT_EMAIL, GOOGLE_KEY, write_service_account
 from morrow.clock import get_now
 from morrow.push.fcm_sender import FcmSender, FcmSettings
 from morrow.push.models import Device

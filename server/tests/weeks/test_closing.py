@@ -6,7 +6,7 @@ from uuid import uuid4
 import time_machine
 from sqlalchemy import func, select
 
-from dev.statements import record_statements
+from dev.harness.statements import record_statements
 from morrow.database import db
 from morrow.logs.habits import HabitType
 from morrow.rendering.models import RenderJob

@@ -7,7 +7,7 @@ from email.message import Message
 from aiosmtpd import handlers
 from aiosmtpd.controller import Controller
 
-from dev.loopback import LOOPBACK_ADDRESS, get_port, open_listener
+from dev.harness.loopback import LOOPBACK_ADDRESS, get_port, open_listener
 
 
 class SmtpServer(handlers.Message):

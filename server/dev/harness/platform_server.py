@@ -9,7 +9,7 @@ from contextlib import contextmanager
 from flask import Flask, request
 from flask.typing import ResponseReturnValue
 
-from dev.loopback import serve_app
+from dev.harness.loopback import serve_app
 
 ACCESS_TOKEN_LIFETIME_SECONDS = 3600
 

@@ -14,7 +14,7 @@ from threading import Event
 from flask import Flask, request
 from flask.typing import ResponseReturnValue
 
-from dev.loopback import serve_app
+from dev.harness.loopback import serve_app
 
 
 class ModelBehavior(Enum):

@@ -26,14 +26,14 @@ from sqlalchemy import make_url
 
 from dev.app import create_dev_services
 from dev.databases import create_database_if_missing, drop_database
-from dev.loopback import build_origin, get_port, open_listener
-from dev.model_server import ModelServer, run_model_server
-from dev.platform_server import PlatformServer, run_platform_server
+from dev.harness.loopback import build_origin, get_port, open_listener
+from dev.harness.model_server import ModelServer, run_model_server
+from dev.harness.platform_server import PlatformServer, run_platform_server
+from dev.harness.production_environment import build_service_environment
+from dev.harness.smtp_server import SmtpServer, run_smtp_server
 from dev.processes import stop_processes
-from dev.production_environment import build_service_environment
 from dev.retoucher import RetouchingImageModel
 from dev.settings import SERVER_DIRECTORY, DevSettings
-from dev.smtp_server import SmtpServer, run_smtp_server
 from morrow.app import create_app
 from morrow.database import db
 from morrow.settings import Settings

@@ -1,0 +1,1 @@
+"""What tests and benchmarks use to run the production entry on loopback and to observe it."""
