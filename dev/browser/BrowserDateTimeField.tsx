@@ -1,9 +1,10 @@
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
-import { useColors } from '@/hooks/useColors';
-import type { DateTimeFieldProps } from '@/lib/services';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import type { ReactElement } from 'react';
+
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { useColors } from '@/hooks/useColors';
+import type { DateTimeFieldProps } from '@/lib/services';
 
 const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

@@ -1,5 +1,6 @@
-import type { DeviceServices } from '@/lib/services';
 import { TextInput } from 'react-native';
+
+import type { DeviceServices } from '@/lib/services';
 
 import { BrowserDateTimeField } from './BrowserDateTimeField';
 import { browserFileCache } from './browserFileCache';

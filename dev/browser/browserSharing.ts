@@ -1,5 +1,6 @@
-import type { Sharing } from '@/lib/services';
 import { domToBlob } from 'modern-screenshot';
+
+import type { Sharing } from '@/lib/services';
 
 const DOWNLOAD_NAMES = { 'image/jpeg': 'morrow.jpg', 'text/csv': 'morrow.csv' };
 
