@@ -24,6 +24,8 @@ export const historyStates: ScreenStates = {
     for (let weekIndex = 0; weekIndex <= WEEKS_PER_PAGE; weekIndex += 1) {
       await closeWeek(account.email);
     }
+    // The refetch that follows a socket's connection would cancel the held request.
+    await device.page.routeWebSocket(/socket\.io/, () => {});
     await device.page.route(`${API_URL}/weeks?cursor=*`, () => {});
     await launchOnTab(device, account, 'history');
     const button = device.getButton('Load earlier weeks');

@@ -14,7 +14,8 @@ import type { DriveToState } from './state';
 import type { Device } from '../support/Device';
 import { ANIMATION_QUIET_FRAME_COUNT, waitForStableScreen } from '../support/stability';
 
-interface State {
+export interface State {
+  screen: string;
   name: string;
   drive: DriveToState;
 }
@@ -33,7 +34,7 @@ const STATES_BY_SCREEN = {
 };
 
 export const STATES: State[] = Object.entries(STATES_BY_SCREEN).flatMap(([screen, states]) =>
-  Object.entries(states).map(([name, drive]) => ({ name: `${screen}-${name}`, drive })),
+  Object.entries(states).map(([name, drive]) => ({ screen, name: `${screen}-${name}`, drive })),
 );
 
 /** Returns the state's marker element once it is visible and the animations have ended. */

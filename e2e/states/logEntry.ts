@@ -7,12 +7,12 @@ import { getHabitTile } from '../support/flows';
 import { setClock } from '../support/time';
 
 /** Thursday has a sleep log and an exercise log. */
-async function openLogEntry(device: Device) {
+async function openLogEntry(device: Device, habit: 'Sleep' | 'Water' = 'Water') {
   const account = await createAccount();
   await logHabitDays(account, 11);
   await setClock(device, account, 'thursdayMorning');
   await device.launchApp({ account });
-  await getHabitTile(device, 'Water').click();
+  await getHabitTile(device, habit).click();
 }
 
 export const logEntryStates: ScreenStates = {
@@ -28,7 +28,7 @@ export const logEntryStates: ScreenStates = {
   },
 
   async invalid(device) {
-    await openLogEntry(device);
+    await openLogEntry(device, 'Sleep');
     await device.fillField('Sleep in hours', '20');
     return device.getByText('Enter between 0 and 16 hours.');
   },

@@ -94,7 +94,10 @@ export class Device {
   }
 
   async fillField(label: string, text: string) {
-    await this.getByRole('textbox', label).fill(text);
+    const field = this.getByRole('textbox', label);
+    // Unlike `fill`, a click waits until a sheet has stopped moving.
+    await field.click();
+    await field.fill(text);
   }
 
   /** Taps a button that shares a file, and returns the file's bytes. */

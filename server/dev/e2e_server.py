@@ -1,6 +1,7 @@
 """Runs the dev server on empty storage, for the end-to-end tests: `python -m dev.e2e_server`."""
 
 import os
+import sys
 from tempfile import TemporaryDirectory
 from urllib.parse import urlsplit
 
@@ -9,10 +10,19 @@ from sqlalchemy import make_url
 
 from dev.__main__ import connect_to_backing_services, run_dev_server
 from dev.databases import drop_database
-from dev.settings import DevSettings
+from dev.settings import DATA_DIRECTORY, DevSettings
 
 DATABASE_NAME = "morrow_e2e"
 REDIS_INDEX = 13
+LOG_PATH = DATA_DIRECTORY / "e2e.log"
+
+
+def redirect_log() -> None:
+    """Keep the tracebacks of the failures that tests inject out of the test report."""
+    print(f"Logging to {LOG_PATH}", file=sys.stderr, flush=True)
+    DATA_DIRECTORY.mkdir(exist_ok=True)
+    with LOG_PATH.open("w") as log_file:
+        os.dup2(log_file.fileno(), sys.stderr.fileno())
 
 
 def delete_stored_data(settings: DevSettings) -> None:
@@ -35,6 +45,7 @@ def run_e2e_server() -> None:
         connect_to_backing_services(settings)
         # A run that was killed leaves its data behind.
         delete_stored_data(settings)
+        redirect_log()
         try:
             run_dev_server()
         finally:
