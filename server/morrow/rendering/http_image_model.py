@@ -90,6 +90,8 @@ class HttpImageModel:
         self._edits_url = httpx.URL(f"{base_url}/v1/images/edits")
         api_key = settings.image_model_api_key
         self._api_key = api_key.get_secret_value().strip() if api_key else ""
+        # Loading the CA bundle takes tens of milliseconds, so every call's client shares it.
+        self._ssl_context = httpx.create_ssl_context()
 
     def render_portrait(self, photo_jpeg: bytes, summary: WeekSummary) -> Image.Image:
         timeout_seconds = self._settings.image_model_timeout_seconds
@@ -118,7 +120,9 @@ class HttpImageModel:
         files = {"image": ("photo.jpg", photo_jpeg, "image/jpeg")}
         timeout = httpx.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS)
 
-        async with httpx.AsyncClient(headers=headers, timeout=timeout) as client:
+        async with httpx.AsyncClient(
+            headers=headers, timeout=timeout, verify=self._ssl_context
+        ) as client:
             async with client.stream("POST", self._edits_url, data=fields, files=files) as response:
                 body = await self._read_body(response)
             try:
