@@ -84,7 +84,8 @@ def validate_move(user: User, log: HabitLogInput, context: WriteContext) -> None
 def store_log(
     user: User, log: HabitLogInput, context: WriteContext, now: datetime, *, is_deleted: bool
 ) -> HabitLog:
-    row = next((version for version in context.versions if version.id == log.id), None)
+    # Without a row of its own ID, a sleep log takes over the row of the one that it replaces.
+    row = max(context.versions, key=lambda version: version.id == log.id, default=None)
     is_new_to_habit_day = row is None or (row.date, row.type) != (log.date, log.type)
     if is_new_to_habit_day and context.habit_day_row_count >= MAX_ROWS_PER_HABIT_DAY:
         raise TooManyLogsError(log.date, log.type, MAX_ROWS_PER_HABIT_DAY)
@@ -96,8 +97,9 @@ def store_log(
     db.session.flush()
 
     if row is None:
-        row = HabitLog(id=log.id, user_id=user.id, created_at=now)
+        row = HabitLog(user_id=user.id, created_at=now)
         db.session.add(row)
+    row.id = log.id
     row.date = log.date
     row.type = log.type
     row.value = log.value

@@ -4,9 +4,12 @@ from uuid import uuid4
 
 import pytest
 from flask.testing import FlaskClient
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
+from morrow.database import db
 from morrow.logs.habits import HabitType
+from morrow.logs.models import HabitLog
 from morrow.logs.writing import MAX_ROWS_PER_HABIT_DAY
 from tests.factories import create_auth_headers, insert_log, insert_user
 from tests.logs.helpers import (
@@ -120,6 +123,14 @@ def test_latest_sleep_deletion_clears_day_in_any_arrival_order(device, order):
         send_request(device, body)
 
     assert list_values(device) == []
+
+
+def test_replacing_sleep_keeps_one_row_with_the_new_id(device):
+    replacement = build_later_body(post_log(device, type="sleep", value=7), id=str(uuid4()))
+
+    put_log(device, replacement)
+
+    assert str(db.session.scalars(select(HabitLog.id)).one()) == replacement["id"]
 
 
 def test_losing_sleep_write_returns_winner(device):
