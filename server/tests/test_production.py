@@ -13,9 +13,9 @@ from celery import Celery
 from gunicorn.arbiter import Arbiter
 
 from dev.harness.loopback import build_origin, get_port, open_listener
+from dev.harness.polling import TIMEOUT_SECONDS
 from dev.harness.production_environment import build_service_environment
 from dev.settings import SERVER_DIRECTORY
-from tests.polling import TIMEOUT_SECONDS
 
 OPTIONAL_SETTING_NAMES = {
     "APNS_SANDBOX_URL",

@@ -6,11 +6,11 @@ import pytest
 from redis import Redis
 from websocket import create_connection
 
+from dev.harness.polling import TIMEOUT_SECONDS, wait_until
 from dev.harness.production_stack import run_local_services
 from morrow.auth.tokens import authenticate_token
 from morrow.realtime import disconnect_auth_session, disconnect_user, emit_to_user
 from tests.factories import create_auth_headers, insert_user
-from tests.polling import TIMEOUT_SECONDS, wait_until
 from tests.sockets import (
     CONNECT,
     CONNECT_ERROR,

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from dev.harness.polling import wait_until
 from dev.harness.production_stack import ProductionStack
 from morrow.clock import get_now
 from morrow.database import db
@@ -14,7 +15,6 @@ from morrow.users.models import User
 from morrow.weeks.models import Week, WeekStatus
 from tests.factories import insert_log, insert_user_with_photo
 from tests.faults.backing_services import count_rows, wait_for_jobs, wait_for_pushes
-from tests.polling import wait_until
 from tests.rendering.helpers import UserClient, list_portraits, register_device
 from tests.weeks.helpers import list_weeks
 

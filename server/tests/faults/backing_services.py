@@ -7,6 +7,7 @@ from celery import current_app as celery_app
 from celery.beat import PersistentScheduler
 from sqlalchemy import func, select, text
 
+from dev.harness.polling import wait_until
 from morrow.clock import get_now
 from morrow.database import db
 from morrow.push.models import PendingPush
@@ -14,7 +15,6 @@ from morrow.rendering.models import JobStatus, RenderJob
 from morrow.task_queue import PERIODIC_TASK_INTERVALS
 from morrow.users.models import User
 from morrow.weeks.tasks import close_all_due_weeks
-from tests.polling import wait_until
 
 # Makes each task with an interval of one minute due.
 SHORT_DOWNTIME = timedelta(minutes=2)

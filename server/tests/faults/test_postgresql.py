@@ -6,6 +6,7 @@ from uuid import uuid4
 import httpx
 
 from dev.harness.model_server import ModelBehavior
+from dev.harness.polling import TIMEOUT_SECONDS, wait_until
 from morrow.clock import get_now
 from morrow.logs.models import HabitLog
 from morrow.weeks.tasks import close_all_due_weeks
@@ -19,7 +20,6 @@ from tests.faults.backing_services import (
     terminate_connections,
     wait_for_model_calls,
 )
-from tests.polling import TIMEOUT_SECONDS, wait_until
 
 
 def terminate_waiting_transaction():

@@ -8,13 +8,13 @@ from http.client import HTTPConnection
 import httpx
 import pytest
 
+from dev.harness.polling import TIMEOUT_SECONDS, wait_until
 from dev.harness.production_stack import run_local_services
 from morrow.app import MAX_BODY_BYTES
 from morrow.photos.normalization import MAX_UPLOAD_BYTES
 from morrow.photos.routes import MULTIPART_OVERHEAD_BYTES
 from tests.factories import create_auth_headers, insert_user
 from tests.faults.backing_services import count_connections
-from tests.polling import TIMEOUT_SECONDS, wait_until
 
 MULTIPART_START = b'--b\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n'
 # gunicorn reads ahead of the application.

@@ -3,6 +3,7 @@ from datetime import timedelta
 from sqlalchemy import update
 
 from dev.harness.model_server import ModelBehavior
+from dev.harness.polling import wait_until
 from morrow.clock import get_now
 from morrow.rendering.models import RenderJob
 from tests.faults.accounts import REVEALED_ONCE, Outcome, insert_due_account
@@ -14,7 +15,6 @@ from tests.faults.backing_services import (
     start_overdue_beat,
     wait_for_model_calls,
 )
-from tests.polling import wait_until
 
 
 def test_killed_worker_repeats_only_its_unfinished_portrait(stack, model, account):

@@ -6,6 +6,7 @@ import pytest
 from flask.testing import FlaskClient
 from sqlalchemy import text
 
+from dev.harness.polling import wait_until
 from morrow.api.errors import InvalidFieldsError
 from morrow.database import db
 from morrow.logs.schemas import HabitLogInput
@@ -23,7 +24,6 @@ from tests.logs.helpers import (
     post_log,
     put_log,
 )
-from tests.polling import wait_until
 
 AFTER_CLOSE = ENDS_AT + timedelta(hours=1)
 BLOCKED_BY_THIS_SESSION_QUERY = text(
