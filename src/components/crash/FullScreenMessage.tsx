@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
@@ -21,12 +20,10 @@ export function FullScreenMessage({
   return (
     <Screen>
       <Logo />
-      <View style={styles.message}>
-        <StatusMessage {...messageProps} />
-      </View>
+
+      <StatusMessage {...messageProps} />
+
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ message: { flexGrow: 1, justifyContent: 'center' } });

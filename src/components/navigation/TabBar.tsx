@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
@@ -12,7 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/constants/layout';
-import { createStyleHook } from '@/hooks/useColors';
+import { createStyleHook, useColors } from '@/hooks/useColors';
 import { useTabBarInsets } from '@/hooks/useTabBarInsets';
 import { translate } from '@/i18n';
 import { playSelectionHaptic } from '@/lib/haptics';
@@ -35,10 +36,12 @@ interface TabBarProps extends BottomTabBarProps {
 
 export function TabBar({ state, navigation, onAddPress }: TabBarProps): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   const { bottomOffset } = useTabBarInsets();
+  const selectedName = state.routes[state.index]?.name;
 
   function renderTab(name: keyof typeof TAB_ICONS): ReactElement {
-    const isSelected = state.routes[state.index]?.name === name;
+    const isSelected = selectedName === name;
     const color = isSelected ? 'accent' : 'onBackgroundMuted';
     return (
       <View role="tablist" style={styles.slot}>
@@ -60,20 +63,30 @@ export function TabBar({ state, navigation, onAddPress }: TabBarProps): ReactEle
     );
   }
 
+  const fadeColor = selectedName === 'reveal' ? colors.stageBottom : colors.backgroundBottom;
   return (
-    <View style={[styles.bar, { bottom: bottomOffset }]}>
-      {renderTab('index')}
-      {renderTab('reveal')}
-      <Touchable aria-label={translate('tabs.addLog')} style={styles.add} onPress={onAddPress}>
-        <Icon icon={Plus} color="onAccent" size={28} />
-      </Touchable>
-      {renderTab('history')}
-      {renderTab('settings')}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${fadeColor}00`, fadeColor]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottomOffset + TAB_BAR_HEIGHT }]}
+      />
+      <View style={[styles.bar, { bottom: bottomOffset }]}>
+        {renderTab('index')}
+        {renderTab('reveal')}
+        <Touchable aria-label={translate('tabs.addLog')} style={styles.add} onPress={onAddPress}>
+          <Icon icon={Plus} color="onAccent" size={28} />
+        </Touchable>
+        {renderTab('history')}
+        {renderTab('settings')}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  // Hides the content that scrolls through the gap below the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: SPACING.md,

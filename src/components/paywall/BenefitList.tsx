@@ -31,7 +31,12 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  list: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   label: { flex: 1 },
 });

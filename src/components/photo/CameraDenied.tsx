@@ -1,6 +1,5 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionColumn } from '@/components/ui/ActionColumn';
 import { Button } from '@/components/ui/Button';
@@ -26,13 +25,12 @@ export function CameraDenied({
 }: CameraDeniedProps): ReactElement {
   return (
     <>
-      <View style={styles.message}>
-        <StatusMessage
-          icon={CameraOff}
-          title={translate('photo.cameraDenied.title')}
-          message={translate(`photo.cameraDenied.${isBlocked ? 'blockedMessage' : 'message'}`)}
-        />
-      </View>
+      <StatusMessage
+        icon={CameraOff}
+        title={translate('photo.cameraDenied.title')}
+        message={translate(`photo.cameraDenied.${isBlocked ? 'blockedMessage' : 'message'}`)}
+      />
+
       <ActionColumn>
         <LibraryButton variant="accent" onPick={onPick} />
         <Button
@@ -45,5 +43,3 @@ export function CameraDenied({
     </>
   );
 }
-
-const styles = StyleSheet.create({ message: { flexGrow: 1, justifyContent: 'center' } });

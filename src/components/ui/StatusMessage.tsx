@@ -11,6 +11,7 @@ import { Text } from './Text';
 interface StatusMessageProps {
   title: string;
   message: string;
+  /** With an icon, the message is centred in the free space. */
   icon?: LucideIcon;
   /** Buttons that say what to do next. */
   children?: ReactNode;
@@ -24,7 +25,7 @@ export function StatusMessage({
   children,
 }: StatusMessageProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, icon && styles.centered]}>
       {icon && (
         <View style={styles.illustration}>
           <ArchOutline width={112}>
@@ -44,6 +45,7 @@ export function StatusMessage({
 }
 
 const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
   container: { gap: SPACING.sm, paddingVertical: SPACING.lg },
   illustration: { alignItems: 'center', paddingVertical: SPACING.lg },
   message: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
