@@ -47,8 +47,8 @@ function defineCapture(state: State, viewports: [ViewportSize, ...ViewportSize[]
 }
 
 for (const state of STATES) {
-  // This sheet is taller than the small viewport, and a resize leaves it at the wrong offset.
-  if (state.screen === 'log-entry') {
+  // These sheets are taller than the small viewport, and a resize leaves them at the wrong offset.
+  if (state.screen === 'log-entry' || state.name === 'reveal-revise') {
     defineCapture(state, [VIEWPORTS.regular]);
     defineCapture(state, [VIEWPORTS.small]);
   } else {

@@ -8,10 +8,14 @@ import { WeekBadge } from '@/components/weeks/WeekBadge';
 import { WeekThumbnail } from '@/components/weeks/WeekThumbnail';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { translate } from '@/i18n';
 import type { Week } from '@/lib/api/generated';
 import { formatWeekRange } from '@/lib/format';
 import { toPercent } from '@/lib/weeks/completeness';
+
+/** Fits the longest date range beside the longest badge. */
+const MIN_ROW_WINDOW_WIDTH = 355;
 
 interface WeekRowProps {
   week: Week;
@@ -22,6 +26,7 @@ interface WeekRowProps {
 /** The rows of the virtualised list together look like one card. */
 export function WeekRow({ week, isFirst, isLast }: WeekRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow(MIN_ROW_WINDOW_WIDTH);
   return (
     <View style={[styles.surface, isFirst && styles.first, isLast && styles.last]}>
       <Touchable
@@ -29,7 +34,7 @@ export function WeekRow({ week, isFirst, isLast }: WeekRowProps): ReactElement {
         onPress={() => router.navigate({ pathname: '/reveal', params: { weekId: week.id } })}
       >
         <WeekThumbnail week={week} />
-        <View style={styles.details}>
+        <View style={isNarrow ? styles.stackedDetails : styles.details}>
           <View>
             <Text variant="bodyStrong" color="onCard">
               {formatWeekRange(week.startDate)}
@@ -53,6 +58,7 @@ const useStyles = createStyleHook((colors) => ({
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  stackedDetails: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   details: {
     flex: 1,
     flexDirection: 'row',

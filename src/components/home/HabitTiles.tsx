@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { HABIT_TYPES } from '@/lib/habits';
 
 import { HabitTile } from './HabitTile';
@@ -10,8 +11,7 @@ import { HabitTile } from './HabitTile';
 const MIN_ROW_WINDOW_WIDTH = 315;
 
 export function HabitTiles({ date }: { date: string }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isRow = width / fontScale >= MIN_ROW_WINDOW_WIDTH;
+  const isRow = !useIsNarrow(MIN_ROW_WINDOW_WIDTH);
   return (
     <View style={[styles.tiles, isRow && styles.row]}>
       {HABIT_TYPES.map((habit) => (

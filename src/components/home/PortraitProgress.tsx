@@ -6,6 +6,7 @@ import { FaceImage } from '@/components/ui/FaceImage';
 import { PortraitFrame } from '@/components/ui/PortraitFrame';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsPro } from '@/hooks/useIsPro';
 import { translate } from '@/i18n';
 import type { BaselinePhoto } from '@/lib/api/generated';
@@ -22,6 +23,8 @@ import { findNextMilestone } from '@/lib/weeks/milestone';
 import { TierMeter } from './TierMeter';
 
 const ARCH_WINDOW_FRACTION = 0.35;
+/** Fits “100%” in the display size beside “21/21”. */
+const MIN_DISPLAY_WINDOW_WIDTH = 355;
 const MAX_NUMERAL_SCALE = 1.2;
 
 interface PortraitProgressProps {
@@ -50,6 +53,7 @@ function NextStep({ loggedCount, isPro }: { loggedCount: number; isPro: boolean 
 export function PortraitProgress({ photo, loggedCount }: PortraitProgressProps): ReactElement {
   const isPro = useIsPro();
   const archWidth = Math.round(useWindowDimensions().width * ARCH_WINDOW_FRACTION);
+  const numeralVariant = useIsNarrow(MIN_DISPLAY_WINDOW_WIDTH) ? 'title' : 'display';
   const completeness = computeCompleteness(loggedCount);
   const tier = selectTier(loggedCount, isPro);
   const figures = {
@@ -78,7 +82,7 @@ export function PortraitProgress({ photo, loggedCount }: PortraitProgressProps):
           aria-label={translate('home.completenessLabel', figures)}
           style={styles.numerals}
         >
-          <Text variant="display" maxFontSizeMultiplier={MAX_NUMERAL_SCALE}>
+          <Text variant={numeralVariant} maxFontSizeMultiplier={MAX_NUMERAL_SCALE}>
             {translate('home.percent', figures)}
           </Text>
           <Text variant="bodyStrong" color="onBackgroundMuted">

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { translate } from '@/i18n';
 import type { Tier, Week } from '@/lib/api/generated';
 import { toPercent } from '@/lib/weeks/completeness';
@@ -37,8 +38,8 @@ export function DriftPanel({
   onSelectWeek,
 }: DriftPanelProps): ReactElement {
   // The height must not depend on the week, or the slider would move under the finger.
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width < MIN_ROW_WINDOW_WIDTH * fontScale;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = useIsNarrow(MIN_ROW_WINDOW_WIDTH);
   return (
     <Card fill="panel" style={styles.panel}>
       <View style={isStacked ? styles.stack : styles.row}>
