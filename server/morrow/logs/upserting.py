@@ -10,21 +10,27 @@ from morrow.logs import schemas
 from morrow.logs.habits import HabitType
 from morrow.logs.writing import MAX_ROWS_PER_HABIT_DAY
 
+# `night` is the date's stored sleep log, whose row a new sleep log takes over.
 UPSERT_STATEMENT = text("""
     INSERT INTO habit_logs AS stored
         (id, user_id, date, type, value, created_at, updated_at, is_deleted, is_late)
-    SELECT :id, user_id, :date, :type, :value, :now, :updated_at, :is_deleted, false
+    SELECT COALESCE(night.id, :id), :user_id, :date, :type, :value, :now, :updated_at,
+        :is_deleted, false
     FROM weeks
-    WHERE user_id = :user_id
+    LEFT JOIN habit_logs AS night
+        ON night.type = 'sleep'
+        AND (night.user_id, night.date, night.type) = (:user_id, :date, :type)
+    WHERE weeks.user_id = :user_id
         AND status = 'open'
         AND ends_at > :now
         AND :date BETWEEN start_date AND start_date + 6
         AND :row_limit > (
             SELECT count(*) FROM habit_logs
-            WHERE user_id = :user_id AND date = :date AND type = :type AND id <> :id
+            WHERE (user_id, date, type) = (:user_id, :date, :type) AND id <> COALESCE(night.id, :id)
         )
+        AND NOT EXISTS (SELECT FROM habit_logs WHERE id = :id AND id <> night.id)
     ON CONFLICT (id) DO UPDATE
-    SET value = excluded.value, updated_at = excluded.updated_at, is_deleted = excluded.is_deleted
+    SET id = :id, value = :value, updated_at = :updated_at, is_deleted = :is_deleted
     WHERE stored.user_id = excluded.user_id
         AND stored.date = excluded.date
         AND stored.type = excluded.type
