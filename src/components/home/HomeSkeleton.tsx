@@ -3,18 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { getArchStyle } from '@/components/ui/arch';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { CARD_GAP, SPACING } from '@/constants/layout';
-import { translate } from '@/i18n';
 import { HABIT_TYPES } from '@/lib/habits';
 
 export function HomeSkeleton(): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={translate('common.loading')}
-      style={styles.page}
-    >
+    <SkeletonGroup style={styles.page}>
       <Skeleton style={styles.title} />
       <View style={styles.row}>
         <Skeleton style={getArchStyle({ width: 136 })} />
@@ -26,7 +21,7 @@ export function HomeSkeleton(): ReactElement {
         ))}
       </View>
       <Skeleton style={styles.strip} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '@/constants/layout';
 import { translate } from '@/i18n';
@@ -73,17 +74,12 @@ export function PlanPicker({
 
 export function PlanPickerSkeleton(): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={translate('paywall.loadingPlans')}
-      style={styles.group}
-    >
+    <SkeletonGroup aria-label={translate('paywall.loadingPlans')} style={styles.group}>
       {PLAN_IDS.map((planId) => (
         <Skeleton key={planId} style={styles.optionSkeleton} />
       ))}
       <Skeleton style={styles.buttonSkeleton} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,14 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LayoutRectangle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Background } from '@/components/ui/Background';
 import { IconButton } from '@/components/ui/IconButton';
+import { OverlayModal } from '@/components/ui/OverlayModal';
 import { Text } from '@/components/ui/Text';
 import { SCREEN_MARGIN, SPACING } from '@/constants/layout';
 import { translate } from '@/i18n';
@@ -38,14 +38,7 @@ export function FullScreenModal({
   const insets = useSafeAreaInsets();
   const [area, setArea] = useState<LayoutRectangle>();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={title} onClose={onClose}>
       {/* On Android, a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Background isStage>
@@ -80,7 +73,7 @@ export function FullScreenModal({
           </View>
         </Background>
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

@@ -1,12 +1,13 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { LoadError } from '@/components/ui/LoadError';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useRevealWeek } from '@/hooks/useRevealWeek';
 import { translate } from '@/i18n';
@@ -29,16 +30,11 @@ interface RevealScreenProps {
 
 function RevealSkeleton(): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={translate('common.loading')}
-      style={styles.skeleton}
-    >
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton style={styles.selector} />
       <EmptyTriptych isPulsing />
       <Skeleton style={styles.panel} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createStyleHook } from '@/hooks/useColors';
@@ -11,6 +10,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { FormScrollView } from './FormScrollView';
 import { InlineError } from './InlineError';
+import { OverlayModal } from './OverlayModal';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -39,14 +39,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onCancel}
-    >
+    <OverlayModal label={title} onClose={onCancel}>
       <View onAccessibilityEscape={onCancel} style={styles.scrim}>
         <FormScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <Card style={styles.dialog}>
@@ -68,7 +61,7 @@ export function Dialog({
           </Card>
         </FormScrollView>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 
