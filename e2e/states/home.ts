@@ -85,7 +85,7 @@ export const homeStates: ScreenStates = {
 
   async 'no-photo'(device) {
     await openHome(device, await createAccount({ hasPhoto: false }));
-    return device.getByTranslation('home.noPhoto.title');
+    return device.getByTranslation('home.no_photo.title');
   },
 
   async rendering(device) {

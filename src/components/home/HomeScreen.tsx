@@ -10,6 +10,7 @@ import { useWeekLogs } from '@/hooks/useWeekLogs';
 import { useWeeks } from '@/hooks/useWeeks';
 import { translate } from '@/i18n';
 import { formatDate } from '@/lib/format';
+import { findSkipReason } from '@/lib/portraits/skipReason';
 import { getWeekState } from '@/lib/weeks/weekState';
 
 import { CountdownPill } from './CountdownPill';
@@ -22,7 +23,7 @@ import { PortraitSetupCard } from './PortraitSetupCard';
 import { WeekCard } from './WeekCard';
 
 export function HomeScreen(): ReactElement {
-  const { consent, photo } = useUser();
+  const user = useUser();
   const week = useOpenWeek();
   const { loggedCount } = useWeekLogs();
   const { startSetup, consentSheet } = usePortraitSetup();
@@ -30,7 +31,8 @@ export function HomeScreen(): ReactElement {
   const { data: closedWeeks } = useWeeks();
   const latestWeek = closedWeeks?.[0];
 
-  const arePortraitsOn = consent.aiPortraitGranted && photo !== null;
+  const skipReason = findSkipReason(user);
+  const arePortraitsOn = skipReason === null;
   const revealCard = latestWeek && (
     <LatestRevealCard week={latestWeek} isUnseen={isUnseen(latestWeek)} />
   );
@@ -48,13 +50,9 @@ export function HomeScreen(): ReactElement {
       </ScreenHeader>
       <HomeNotices week={week} arePortraitsOn={arePortraitsOn} />
       {isRevealNews && revealCard}
-      {arePortraitsOn ? (
-        <PortraitProgress photo={photo} loggedCount={loggedCount} />
-      ) : (
-        <PortraitSetupCard
-          reason={consent.aiPortraitGranted ? 'noPhoto' : 'portraitsOff'}
-          onPress={startSetup}
-        />
+      {skipReason && <PortraitSetupCard reason={skipReason} onPress={startSetup} />}
+      {arePortraitsOn && user.photo && (
+        <PortraitProgress photo={user.photo} loggedCount={loggedCount} />
       )}
       <HabitTiles date={week.defaultDate} />
       <WeekCard selectedDate={week.defaultDate} hasTotal={!arePortraitsOn} />

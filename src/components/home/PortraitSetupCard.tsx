@@ -8,9 +8,10 @@ import { Silhouette } from '@/components/ui/Silhouette';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/layout';
 import { translate } from '@/i18n';
+import type { SkipReason } from '@/lib/api/generated';
 
 interface PortraitSetupCardProps {
-  reason: 'portraitsOff' | 'noPhoto';
+  reason: SkipReason;
   onPress: () => void;
 }
 

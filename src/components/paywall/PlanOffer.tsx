@@ -7,13 +7,14 @@ import { TextLink } from '@/components/ui/TextLink';
 import { useCheckout, useProducts } from '@/hooks/useBilling';
 import { useUser } from '@/hooks/useUser';
 import { translate } from '@/i18n';
+import { findSkipReason } from '@/lib/portraits/skipReason';
 
 import { CheckoutNotice } from './CheckoutNotice';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker';
 import { StoreUnavailable } from './StoreUnavailable';
 
 export function PlanOffer(): ReactElement {
-  const { consent, photo } = useUser();
+  const skipReason = findSkipReason(useUser());
   const { data: products, isError, refetch } = useProducts();
   const checkout = useCheckout();
   const runningAction = checkout.isPending ? checkout.variables.type : null;
@@ -22,7 +23,7 @@ export function PlanOffer(): ReactElement {
 
   return (
     <>
-      {!(consent.aiPortraitGranted && photo) && (
+      {skipReason && (
         <Notice
           icon={ImageOff}
           color="onBackgroundWarning"

@@ -30,12 +30,12 @@ export const home = {
   },
   sundayBanner: 'It’s Sunday. Add your last logs, then come back at 7 PM for your portrait.',
   sundayTrackerBanner: 'It’s Sunday. Add your last logs before the week closes at 7 PM.',
-  portraitsOff: {
+  no_consent: {
     title: 'Portraits off',
     message: 'Your logs still count. Nothing is sent to the AI until you say so.',
     action: 'Turn on portraits',
   },
-  noPhoto: {
+  no_photo: {
     title: 'The mirror is empty',
     message: 'Add a selfie before Sunday at 7 PM, or this week’s portrait is skipped.',
     action: 'Add a photo',
