@@ -8,10 +8,7 @@ from websocket import create_connection
 
 from dev.harness.polling import TIMEOUT_SECONDS, wait_until
 from dev.harness.production_stack import run_local_services
-from morrow.auth.tokens import authenticate_token
-from morrow.realtime import disconnect_auth_session, disconnect_user, emit_to_user
-from tests.factories import create_auth_headers, insert_user
-from tests.sockets import (
+from dev.harness.sockets import (
     CONNECT,
     CONNECT_ERROR,
     DISCONNECT,
@@ -19,6 +16,9 @@ from tests.sockets import (
     receive_event,
     send_auth,
 )
+from morrow.auth.tokens import authenticate_token
+from morrow.realtime import disconnect_auth_session, disconnect_user, emit_to_user
+from tests.factories import create_auth_headers, insert_user
 
 
 @pytest.fixture(scope="module")

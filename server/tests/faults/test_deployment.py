@@ -15,10 +15,10 @@ from websocket import create_connection
 from dev.harness.loopback import build_origin, get_port, open_listener
 from dev.harness.polling import TIMEOUT_SECONDS, wait_until
 from dev.harness.production_stack import create_throwaway_database, run_local_services
+from dev.harness.sockets import CONNECT, build_socket_url, receive_event, send_auth
 from dev.settings import SERVER_DIRECTORY
 from tests.faults.backing_services import write_overdue_schedule
 from tests.photos.images import encode_image, load_portrait
-from tests.sockets import CONNECT, build_socket_url, receive_event, send_auth
 
 DOCUMENT = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text()
 COMMANDS = dict(re.findall(r"^\| (\w+) +\|.+`poetry run (.+)`", DOCUMENT, re.MULTILINE))
